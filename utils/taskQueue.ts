@@ -1,0 +1,13 @@
+export type TaskQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejected task does not block later tasks. */
+export const createTaskQueue = (): TaskQueue => {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+};
