@@ -1,0 +1,12 @@
+import type { WeightPoint } from "../../types/entries";
+import type { Injection, Medicine, WeightEntry } from "../../types/records";
+import type { DateRange } from "../../types/time";
+
+/** The stored records within `range`, oldest first. */
+export type ExportData = {
+  range: DateRange;
+  medicines: Medicine[];
+  injections: Injection[];
+  weights: WeightEntry[];
+  weightPoints: WeightPoint[];
+};
