@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useToday } from "../../hooks/useCurrentTime";
+import { useFormatters } from "../../hooks/useFormatters";
+import type { CalendarDate } from "../../types/time";
+import { DatePicker } from "../pickers/DatePicker";
+import { PickerButton } from "../pickers/PickerButton";
+import { Field } from "./Field";
+
+type Props = {
+  label: string;
+  value: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+  errorMessage?: string | null;
+};
+
+export const DateField = ({ label, value, onChange, errorMessage }: Props) => {
+  const { formatRecentDate } = useFormatters();
+  const today = useToday();
+  const [isExpanded, setExpanded] = useState(false);
+
+  const handleChange = (date: CalendarDate): void => {
+    onChange(date);
+    setExpanded(false);
+  };
+
+  return (
+    <Field label={label} errorMessage={errorMessage}>
+      <PickerButton
+        label={label}
+        icon="calendar"
+        value={formatRecentDate(value, today)}
+        isExpanded={isExpanded}
+        onPress={() => setExpanded(!isExpanded)}
+      />
+      {isExpanded && <DatePicker value={value} onChange={handleChange} />}
+    </Field>
+  );
+};
