@@ -1,0 +1,49 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../components/AppText";
+import { SaveFooter } from "../../components/forms/SaveFooter";
+import { SitesField } from "../../components/forms/SitesField";
+import { Page } from "../../components/pages/Page";
+import { sitesForm, type SitesValues } from "../../domain/forms/routineForms";
+import { useFieldError } from "../../hooks/useFieldError";
+import { useFormScreen } from "../../hooks/useFormScreen";
+import { useEnabledSiteCodes } from "../../hooks/useRoutine";
+import { useRoutineStore } from "../../hooks/useStores";
+
+export const SitesScreen = () => {
+  const { t } = useTranslation();
+  const updateSites = useRoutineStore((state) => state.updateSites);
+  const form = useForm<SitesValues>({
+    mode: "onChange",
+    resolver: zodResolver(sitesForm),
+    defaultValues: { siteCodes: useEnabledSiteCodes() },
+  });
+  const { isDirty, errors } = form.formState;
+  const sitesError = useFieldError(errors.siteCodes);
+  const { submit, failureMessage } = useFormScreen(isDirty);
+
+  const handleSave = ({ siteCodes }: SitesValues): Promise<void> =>
+    submit(async () => {
+      await updateSites(siteCodes);
+      return { message: t("form.saved") };
+    });
+
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={t("sites.title")}
+        footer={
+          <SaveFooter
+            onSave={form.handleSubmit(handleSave)}
+            isDisabled={sitesError !== null}
+            failureMessage={sitesError ?? failureMessage}
+          />
+        }
+      >
+        <AppText color="secondaryText">{t("sites.explanation")}</AppText>
+        <SitesField />
+      </Page>
+    </FormProvider>
+  );
+};
