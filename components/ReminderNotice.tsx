@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOpenLink } from "../hooks/useOpenLink";
 import { useReminderStore, useStores } from "../hooks/useStores";
-import { selectIsReminderBlocked } from "../store/reminderStore";
 import { SPACING } from "../theme/metrics";
 import type { ColorName } from "../theme/palettes";
 import { AppText } from "./AppText";
@@ -12,11 +11,10 @@ import { Touchable } from "./Touchable";
 
 type Props = { color?: ColorName };
 
-/** Shown when a reminder cannot arrive. It offers the system prompt if it can, else system settings. */
+/** Says that a reminder cannot arrive. It offers the system prompt if it can, else system settings. */
 export const ReminderNotice = ({ color }: Props) => {
   const { t } = useTranslation();
   const { reminders } = useStores().services;
-  const isBlocked = useReminderStore(selectIsReminderBlocked);
   const canPrompt = useReminderStore(
     (state) => state.permission === "undetermined",
   );
@@ -24,7 +22,6 @@ export const ReminderNotice = ({ color }: Props) => {
     (state) => state.requestPermission,
   );
   const openLink = useOpenLink();
-  if (!isBlocked) return null;
 
   const message = t(canPrompt ? "reminder.promptNotice" : "reminder.offNotice");
   const actionLabel = t(

@@ -7,7 +7,7 @@ import type {
   Preferences,
 } from "../types/preferences";
 import type { CalendarDate } from "../types/time";
-import { getYear } from "./calendar";
+
 import { ARABIC_DECIMAL_SEPARATOR } from "./decimalInput";
 
 const POUND_REGIONS = ["US", "LR", "MM"];
@@ -60,6 +60,6 @@ export const resolveDisplaySettings = (
         ? ARABIC_DECIMAL_SEPARATOR
         : device.decimalSeparator,
     uses24HourClock: device.uses24HourClock,
-    currentYear: getYear(today),
+    today,
   };
 };

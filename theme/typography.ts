@@ -21,6 +21,7 @@ const VARIANTS = {
   caption: { fontSize: 12, fontWeight: "400", lineHeight: 17, maxScale: 2 },
   // For seven-column grids, the tab bar and drawings, where the width is fixed.
   gridValue: { fontSize: 16, fontWeight: "600", lineHeight: 22, maxScale: 1.4 },
+  chip: { fontSize: 14, fontWeight: "600", lineHeight: 20, maxScale: 1.1 },
   gridLabel: {
     fontSize: 12,
     fontWeight: "500",

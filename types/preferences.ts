@@ -5,7 +5,7 @@ import type {
   NUMERAL_PREFERENCES,
 } from "../constants/preferences";
 import type { WEIGHT_UNITS } from "../constants/units";
-import type { IsoWeekday, Timestamp } from "./time";
+import type { CalendarDate, IsoWeekday, Timestamp } from "./time";
 
 export type Language = (typeof LANGUAGES)[number];
 export type Numerals = "western" | "arabicIndic";
@@ -42,6 +42,6 @@ export type DisplaySettings = {
   weightUnit: WeightUnit;
   decimalSeparator: string;
   uses24HourClock: boolean;
-  /** Dates in this year are formatted without the year. */
-  currentYear: string;
+  /** Dates near this one are formatted without the year. */
+  today: CalendarDate;
 };

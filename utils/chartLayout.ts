@@ -206,7 +206,7 @@ export const buildDoseMarkerPath = (
   doseMarkerXs
     .map((x) => {
       const hasLabel = doseLabels.some((label) => label.x === x);
-      return `M${x.toFixed(1)} ${bottom}V${hasLabel ? top - tickLength : bottom - tickLength}`;
+      return `M${x.toFixed(1)} ${bottom}V${hasLabel ? top - tickLength : bottom - tickLength / 3}`;
     })
     .join("");
 

@@ -14,12 +14,13 @@ import type { NumberFormat } from "./numberFormat";
 type NameLength = "short" | "long";
 
 export const HOURS_PER_PERIOD = 12;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 /** Dates are Gregorian in every language; names and word order come from the locale files. */
 export const createDateFormat = (
   t: TFunction,
   { formatDigits, formatInteger }: NumberFormat,
-  { uses24HourClock, currentYear }: DisplaySettings,
+  { uses24HourClock, today }: DisplaySettings,
 ) => {
   const weekdayNames = t("date.weekdays", { returnObjects: true });
   const monthNames = t("date.months", { returnObjects: true });
@@ -59,30 +60,24 @@ export const createDateFormat = (
       month: formatMonth(date, length),
     });
 
-  /** "13 Jan", with the year unless it is the current year. */
+  /** "13 Jan", with the year if the date is far from today. */
   const formatDate = (
     date: CalendarDate,
     length: NameLength = "short",
   ): string =>
-    getYear(date) === currentYear
+    Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR
       ? formatDayMonth(date, length)
       : formatFullDate(date, length);
 
-  const prependWeekday = (
+  /** "Wed 13 Jan", with the year if the date is far from today. */
+  const formatWeekdayDate = (
     date: CalendarDate,
-    dateText: string,
     length: NameLength = "short",
   ): string =>
     t("date.weekdayDate", {
       weekday: formatWeekday(getIsoWeekday(date), length),
-      date: dateText,
+      date: formatDate(date, length),
     });
-
-  /** "Wed 13 Jan", with the year unless it is the current year. */
-  const formatWeekdayDate = (
-    date: CalendarDate,
-    length: NameLength = "short",
-  ): string => prependWeekday(date, formatDate(date, length), length);
 
   /** "08:00" or "8:00 AM" */
   const formatTime = (time: ClockTime): string => {
@@ -102,10 +97,7 @@ export const createDateFormat = (
     parts.filter(Boolean).join(t("common.listSeparator"));
 
   /** "Today, 13 Jan", "Yesterday, 12 Jan" or "Mon 11 Jan" */
-  const formatRecentDate = (
-    date: CalendarDate,
-    today: CalendarDate,
-  ): string => {
+  const formatRecentDate = (date: CalendarDate): string => {
     const dayCount = countDaysBetween(date, today);
     if (dayCount !== 0 && dayCount !== 1) return formatWeekdayDate(date);
     return joinList(
@@ -115,7 +107,7 @@ export const createDateFormat = (
   };
 
   /** "today", "yesterday", "3 days ago" or "5 weeks ago" */
-  const formatElapsed = (date: CalendarDate, today: CalendarDate): string => {
+  const formatElapsed = (date: CalendarDate): string => {
     const dayCount = countDaysBetween(date, today);
     if (dayCount <= 0) return t("date.elapsedToday");
     if (dayCount === 1) return t("date.elapsedYesterday");
@@ -131,17 +123,14 @@ export const createDateFormat = (
     formatFullDate,
     formatDayMonth,
     formatDate,
-    prependWeekday,
     formatWeekdayDate,
     formatTime,
     formatRecentDate,
     formatElapsed,
     joinList,
     /** "Wed 13 Jan, 08:00" */
-    formatDateTime: (
-      { date, time }: LocalDateTime,
-      length: NameLength = "short",
-    ): string => joinList(formatWeekdayDate(date, length), formatTime(time)),
+    formatDateTime: ({ date, time }: LocalDateTime): string =>
+      joinList(formatWeekdayDate(date), formatTime(time)),
     /** "January 2027" */
     formatMonthYear: (date: CalendarDate): string =>
       t("date.monthYear", {

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useToday } from "../../hooks/useCurrentTime";
 import { useFormatters } from "../../hooks/useFormatters";
 import type { CalendarDate } from "../../types/time";
 import { DatePicker } from "../pickers/DatePicker";
@@ -15,7 +14,6 @@ type Props = {
 
 export const DateField = ({ label, value, onChange, errorMessage }: Props) => {
   const { formatRecentDate } = useFormatters();
-  const today = useToday();
   const [isExpanded, setExpanded] = useState(false);
 
   const handleChange = (date: CalendarDate): void => {
@@ -28,7 +26,7 @@ export const DateField = ({ label, value, onChange, errorMessage }: Props) => {
       <PickerButton
         label={label}
         icon="calendar"
-        value={formatRecentDate(value, today)}
+        value={formatRecentDate(value)}
         isExpanded={isExpanded}
         onPress={() => setExpanded(!isExpanded)}
       />

@@ -46,7 +46,7 @@ export const WeeklyTimeFields = () => {
             >
               <View style={[styles.chip, isSelected && styles.selected]}>
                 <AppText
-                  variant={isLargeText ? "labelStrong" : "gridLabel"}
+                  variant={isLargeText ? "labelStrong" : "chip"}
                   color={isSelected ? "onAccent" : "text"}
                   isCentered
                 >

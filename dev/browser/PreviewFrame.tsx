@@ -2,6 +2,7 @@ import { type PropsWithChildren, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { LayoutDirection } from "../../types/preferences";
 
+// The last rule keeps the layout of a covered screen, as a phone does.
 const PREVIEW_CSS = `
   body { background: light-dark(#d0d8cc, #050705); }
   #root { max-width: 430px; margin: 0 auto; }
@@ -9,6 +10,7 @@ const PREVIEW_CSS = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
   [role="switch"] [aria-hidden] > div > div:nth-child(2) { background-color: #fff !important; }
+  #root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 /** React Native resolves a Text's textAlign "left" to the layout's start; the browser does not. */

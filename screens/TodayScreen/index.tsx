@@ -14,8 +14,9 @@ import {
   useLastInjection,
   useNextShot,
 } from "../../hooks/useRoutine";
-import { useRoutineStore } from "../../hooks/useStores";
+import { useReminderStore, useRoutineStore } from "../../hooks/useStores";
 import { useTheme } from "../../hooks/useTheme";
+import { selectIsReminderBlocked } from "../../store/reminderStore";
 import { MedicineChip } from "./components/MedicineChip";
 import { NextShotCard } from "./components/NextShotCard";
 import { NextSiteCard } from "./components/NextSiteCard";
@@ -30,7 +31,11 @@ export const TodayScreen = () => {
   const medicine = useActiveMedicine();
   const nextShot = useNextShot();
   const lastInjection = useLastInjection();
-  const isReminderOn = useRoutineStore((state) => state.schedule?.enabled);
+  const isReminderOn = useRoutineStore(
+    (state) => state.schedule?.enabled === true,
+  );
+  const hasReminderNotice =
+    useReminderStore(selectIsReminderBlocked) && isReminderOn;
 
   const header = (
     <TabHeader
@@ -77,9 +82,9 @@ export const TodayScreen = () => {
     <TabPage footer={footer}>
       <TabScrollView header={header}>
         <NextShotCard nextShot={nextShot} isLoggedToday={isLoggedToday} />
-        {isReminderOn && <ReminderNotice />}
+        {hasReminderNotice && <ReminderNotice />}
         {isLargeText && <LastShotText isCentered />}
-        <NextSiteCard />
+        <NextSiteCard isCompact={isLoggedToday || hasReminderNotice} />
         <WeightCard />
       </TabScrollView>
     </TabPage>

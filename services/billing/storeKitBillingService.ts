@@ -51,13 +51,15 @@ const toPurchase = ({
   expiresAt,
   gracePeriodExpiresAt,
   revokedAt,
+  isUpgraded,
 }: StoreKitTransaction): StorePurchase => ({
   productId,
   expiresAt:
     expiresAt === undefined
       ? null
       : toTimestamp(Math.max(expiresAt, gracePeriodExpiresAt ?? 0)),
-  isRevoked: revokedAt !== undefined,
+  // An upgraded subscription was replaced by another product, even if its period has not ended.
+  isRevoked: revokedAt !== undefined || isUpgraded,
 });
 
 const readPurchases = async (

@@ -17,6 +17,7 @@ export const productSchema = z.object({
 export const transactionSchema = z.object({
   productId: z.string(),
   isVerified: z.boolean(),
+  isUpgraded: z.boolean().default(false),
   expiresAt: z.number().finite().optional(),
   gracePeriodExpiresAt: z.number().finite().optional(),
   revokedAt: z.number().finite().optional(),

@@ -44,7 +44,7 @@ const PermissionCard = ({ onPrompt }: Props) => {
         isGranted ? "onboarding.grantedTitle" : "onboarding.promptTitle",
       )}
       message={t("onboarding.firstReminder", {
-        dateTime: formatDateTime(occurrence, "long"),
+        dateTime: formatDateTime(occurrence),
       })}
     >
       {onPrompt && (

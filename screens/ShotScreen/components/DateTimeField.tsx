@@ -66,7 +66,7 @@ export const DateTimeField = () => {
         <PickerButton
           label={t("date.date")}
           icon="calendar"
-          value={formatRecentDate(value.date, today)}
+          value={formatRecentDate(value.date)}
           isExpanded={openPicker === "date"}
           onPress={() => togglePicker("date")}
           style={styles.date}

@@ -8,7 +8,6 @@ import { Field } from "../../../components/forms/Field";
 import { SITE_CODES } from "../../../constants/sites";
 import type { ShotInput } from "../../../domain/forms/shotForm";
 import { getRecordedDateTime } from "../../../domain/timeZone";
-import { useToday } from "../../../hooks/useCurrentTime";
 import { useFormatters } from "../../../hooks/useFormatters";
 import {
   useEnabledSiteCodes,
@@ -26,7 +25,6 @@ type Props = { original: Injection | null };
 export const SiteField = ({ original }: Props) => {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatters();
-  const today = useToday();
   const enabledCodes = useEnabledSiteCodes();
   const {
     field: { value, onChange },
@@ -50,7 +48,7 @@ export const SiteField = ({ original }: Props) => {
     const lastUse = siteUsage[code];
     return lastUse
       ? t("sites.used", {
-          elapsed: formatElapsed(getRecordedDateTime(lastUse).date, today),
+          elapsed: formatElapsed(getRecordedDateTime(lastUse).date),
         })
       : t("sites.unused");
   };

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BodyDiagram } from "../../../components/BodyDiagram";
 import { getRecordedDateTime } from "../../../domain/timeZone";
-import { useToday } from "../../../hooks/useCurrentTime";
 import { useFormatters } from "../../../hooks/useFormatters";
 import {
   useEnabledSiteCodes,
@@ -13,10 +12,14 @@ import { useEntryStore } from "../../../hooks/useStores";
 import { SIZE } from "../../../theme/metrics";
 import { SummaryCard } from "./SummaryCard";
 
-export const NextSiteCard = () => {
+type Props = {
+  /** Makes room for a notice above the card. */
+  isCompact: boolean;
+};
+
+export const NextSiteCard = ({ isCompact }: Props) => {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatters();
-  const today = useToday();
   const siteCodes = useEnabledSiteCodes();
   const nextSite = useNextSite();
   const lastInjection = useLastInjection();
@@ -26,7 +29,7 @@ export const NextSiteCard = () => {
   const lastUse = siteUsage[nextSite];
   const detail = lastUse
     ? t("sites.lastUsed", {
-        elapsed: formatElapsed(getRecordedDateTime(lastUse).date, today),
+        elapsed: formatElapsed(getRecordedDateTime(lastUse).date),
       })
     : t("sites.unused");
 
@@ -38,7 +41,7 @@ export const NextSiteCard = () => {
       style={styles.card}
     >
       <BodyDiagram
-        height={SIZE.diagramHeight.card}
+        height={SIZE.diagramHeight[isCompact ? "compact" : "card"]}
         siteCodes={siteCodes}
         selectedCode={nextSite}
         lastCode={lastInjection?.siteCode}
