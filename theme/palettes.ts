@@ -61,7 +61,7 @@ export const DARK_PALETTE: Palette = {
   shadow: "#00000066",
 };
 
-export type Tone = "accent" | "weight" | "warning" | "danger" | "neutral";
+export type Tone = "accent" | "weight" | "warning" | "danger";
 
 /** The foreground and container colours that go together for each tone. */
 export const TONES: Record<
@@ -72,5 +72,4 @@ export const TONES: Record<
   weight: { foreground: "weight", container: "weightContainer" },
   warning: { foreground: "warning", container: "warningContainer" },
   danger: { foreground: "danger", container: "dangerContainer" },
-  neutral: { foreground: "secondaryText", container: "card" },
 };
