@@ -52,7 +52,7 @@ export const ListRow = ({
       >
         {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={isSetting ? styles.settingText : styles.entryText}>
             <AppText
               variant="bodyStrong"
               color={tone === "danger" ? "danger" : "text"}
@@ -105,14 +105,20 @@ const buildStyles = ({ colors, isLargeText }: Theme) =>
       borderBottomWidth: BORDER.thin,
       borderBottomColor: colors.divider,
     },
-    content: isLargeText
-      ? { flex: 1 }
-      : {
-          flex: 1,
-          flexDirection: "row",
-          alignItems: "center",
-          gap: SPACING.sm,
-        },
-    text: isLargeText ? {} : { flex: 1 },
-    value: isLargeText ? {} : { maxWidth: "55%" },
+    // A value that does not fit beside its title moves below it, instead of breaking either.
+    content: {
+      flex: 1,
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "space-between",
+      columnGap: SPACING.sm,
+    },
+    settingText: { flexShrink: 1 },
+    entryText: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: isLargeText ? "100%" : "50%",
+    },
+    value: { flexShrink: 1 },
   });

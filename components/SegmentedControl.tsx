@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useThemedStyles } from "../hooks/useTheme";
+import { useTheme, useThemedStyles } from "../hooks/useTheme";
 import { BORDER, RADIUS, SPACING } from "../theme/metrics";
 import type { Theme } from "../theme/theme";
 import { AppText } from "./AppText";
@@ -12,6 +12,9 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
+/** More segments than this take the width of their labels, so that they fit a small phone. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export const SegmentedControl = <Value,>({
   label,
   options,
@@ -19,6 +22,8 @@ export const SegmentedControl = <Value,>({
   onChange,
 }: Props<Value>) => {
   const styles = useThemedStyles(buildStyles);
+  const hasEqualWidths =
+    !useTheme().isLargeText && options.length <= MAX_EQUAL_SEGMENT_COUNT;
 
   return (
     <View
@@ -35,10 +40,14 @@ export const SegmentedControl = <Value,>({
             accessibilityRole="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
-              variant={isSelected ? "labelStrong" : "label"}
+              variant="labelStrong"
               color={isSelected ? "text" : "secondaryText"}
               isCentered
             >
@@ -51,7 +60,7 @@ export const SegmentedControl = <Value,>({
   );
 };
 
-const buildStyles = ({ colors, isLargeText }: Theme) =>
+const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     track: {
       flexDirection: "row",
@@ -62,11 +71,11 @@ const buildStyles = ({ colors, isLargeText }: Theme) =>
     },
     segment: {
       flexGrow: 1,
-      flexBasis: isLargeText ? "auto" : 0,
       justifyContent: "center",
-      paddingHorizontal: isLargeText ? SPACING.sm : SPACING.xxs,
+      paddingHorizontal: SPACING.xs,
       borderRadius: RADIUS.tile,
     },
+    equalWidth: { flexBasis: 0 },
     selected: {
       backgroundColor: colors.raised,
       boxShadow: [

@@ -34,6 +34,12 @@ const SCREENSHOT_VARIANTS: Record<
   arabic: { locale: "ar-EG" },
   small: { ...SMALL_PHONE, locale: "en-US" },
   "large-text": { ...SMALL_PHONE, textScale: 2 },
+  "arabic-small": {
+    ...SMALL_PHONE,
+    locale: "ar-EG",
+    colorScheme: "dark",
+    textScale: 1.3,
+  },
 };
 
 export default defineConfig<PreviewOptions>({

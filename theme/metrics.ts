@@ -24,6 +24,7 @@ export const ICON_SIZE = { xs: 11, sm: 16, md: 20, lg: 24 } as const;
 
 export const SIZE = {
   touchTarget: 44,
+  narrowScreen: 360,
   tile: 40,
   field: 52,
   button: 54,

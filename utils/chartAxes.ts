@@ -19,7 +19,7 @@ export type DateAxis = {
 };
 
 const VALUE_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
-const MAX_VALUE_INTERVALS = 4;
+const MAX_VALUE_INTERVALS = 5;
 
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12];

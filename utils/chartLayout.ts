@@ -6,6 +6,7 @@ import type { DosePeriod, WeightPoint } from "../types/entries";
 import type { CalendarDate, DateRange } from "../types/time";
 import { computeDateAxis, computeValueAxis, type DateAxis } from "./chartAxes";
 import type { Formatters, Localization } from "./localization";
+import { removeIsolates } from "./numberFormat";
 
 export type Frame = {
   left: number;
@@ -50,7 +51,6 @@ const DATE_LABEL_SPACING = 5;
 const MIN_AXIS_DAYS = 7;
 /** With more points than this, dots would merge into the line. */
 export const MAX_DOTTED_POINT_COUNT = 31;
-const BIDI_ISOLATES = /[\u2066-\u2069]/g;
 
 /** Starts the axis at the first point of `range`, so that a short history still fills the chart. */
 export const fitRangeToPoints = (
@@ -96,8 +96,7 @@ const layOutLabels = (
   const visibleLabels: ChartLabel[] = [];
   for (const { text, x } of [...labels].reverse()) {
     const labelWidth =
-      (text.replace(BIDI_ISOLATES, "").length * CHARACTER_WIDTH +
-        LABEL_PADDING) *
+      (removeIsolates(text).length * CHARACTER_WIDTH + LABEL_PADDING) *
       fontSize;
     const left = Math.max(0, Math.min(x - labelWidth / 2, width - labelWidth));
     if (left + labelWidth <= (visibleLabels[0]?.left ?? Infinity)) {

@@ -8,6 +8,10 @@ const POP_ISOLATE = "\u2069";
 const RIGHT_TO_LEFT_CHARACTER =
   /[\u0590-\u08FF\u200F\u202B\u202E\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
+/** Isolates have no width, so text is measured without them. */
+export const removeIsolates = (text: string): string =>
+  text.replace(/[\u2066-\u2069]/g, "");
+
 export type NumberFormat = ReturnType<typeof createNumberFormat>;
 
 export const createNumberFormat = ({

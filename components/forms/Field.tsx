@@ -30,7 +30,13 @@ export const Field = ({
 );
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm },
-  labelRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  field: { gap: SPACING.xs },
+  // zIndex keeps an accessory whose target overlaps the control on top.
+  labelRow: {
+    zIndex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
   label: { flex: 1 },
 });

@@ -44,23 +44,23 @@ export const Dialog = <Value,>({
             {title}
           </AppText>
           {message && <AppText color="secondaryText">{message}</AppText>}
-          <View style={styles.actions}>
-            {actions.map(({ label, value, variant }) => (
-              <Button
-                key={label}
-                label={label}
-                variant={variant}
-                onPress={() => onClose(value)}
-              />
-            ))}
-            <Button
-              label={cancelLabel ?? t("common.cancel")}
-              variant="text"
-              size="medium"
-              onPress={() => onClose(null)}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map(({ label, value, variant }) => (
+            <Button
+              key={label}
+              label={label}
+              variant={variant}
+              onPress={() => onClose(value)}
+            />
+          ))}
+          <Button
+            label={cancelLabel ?? t("common.cancel")}
+            variant="text"
+            size="medium"
+            onPress={() => onClose(null)}
+          />
+        </View>
       </View>
     </Animated.View>
   );
@@ -86,7 +86,11 @@ const buildStyles = ({ colors }: Theme) =>
     content: {
       gap: SPACING.sm,
       padding: SPACING.xxl,
-      paddingBottom: SPACING.md,
+      paddingBottom: SPACING.sm,
     },
-    actions: { gap: SPACING.sm, marginTop: SPACING.md },
+    actions: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.xxl,
+      paddingVertical: SPACING.md,
+    },
   });

@@ -78,7 +78,7 @@ export const FormLayout = ({ header, footer, isModal, children }: Props) => {
 const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.background },
-    header: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
+    header: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
     body: { flex: 1 },
     container: { flexGrow: 1 },
     content: {

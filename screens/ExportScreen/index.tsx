@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { ChoiceTile } from "../../components/ChoiceTile";
@@ -15,6 +16,7 @@ import { useFormatters } from "../../hooks/useFormatters";
 import { useActivePlan } from "../../hooks/usePlus";
 import { useStores } from "../../hooks/useStores";
 import type { ExportFormat } from "../../store/fileActions";
+import { SPACING } from "../../theme/metrics";
 import { type Period, PERIODS, useExportRange } from "./useExportRange";
 
 const FORMATS: ExportFormat[] = ["pdf", "csv"];
@@ -117,18 +119,26 @@ export const ExportScreen = () => {
         </>
       )}
       <Field label={t("export.format")}>
-        {FORMATS.map((value) => (
-          <ChoiceTile
-            key={value}
-            title={t(`export.formats.${value}.title`)}
-            detail={t(`export.formats.${value}.detail`)}
-            accessibilityRole="radio"
-            isSelected={value === format}
-            onPress={() => setFormat(value)}
-          />
-        ))}
+        <View
+          accessibilityRole="radiogroup"
+          aria-label={t("export.format")}
+          style={styles.formats}
+        >
+          {FORMATS.map((value) => (
+            <ChoiceTile
+              key={value}
+              title={t(`export.formats.${value}.title`)}
+              detail={t(`export.formats.${value}.detail`)}
+              accessibilityRole="radio"
+              isSelected={value === format}
+              onPress={() => setFormat(value)}
+            />
+          ))}
+        </View>
       </Field>
       <Footnote text={t("export.healthNote")} />
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ formats: { gap: SPACING.sm } });

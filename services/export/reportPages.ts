@@ -1,7 +1,8 @@
 // WebKit neither repeats <thead> nor numbers pages, so the report is split into pages here.
 // Heights are estimates in points, rounded up so that a page never overflows.
-import { escapeHtml } from "./html";
 import { REPORT_METRICS } from "../../theme/report";
+import { removeIsolates } from "../../utils/numberFormat";
+import { escapeHtml } from "./html";
 
 export type ReportBlock = { html: string; height: number };
 
@@ -24,7 +25,7 @@ const countLines = (text: string, width: number): number => {
   const charactersPerLine = Math.floor(
     (width - 2 * cellPadding) / characterWidth,
   );
-  return text
+  return removeIsolates(text)
     .split("\n")
     .reduce(
       (total, line) =>

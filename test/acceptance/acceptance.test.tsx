@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { removeIsolates } from "../../utils/numberFormat";
 import {
   createInjectionFixture,
   createWeightFixture,
-  removeIsolates,
 } from "../support/fixtures";
 import {
   advanceClockTo,

@@ -1,6 +1,7 @@
 import { createFixture } from "../../dev/fixtures/fixtures";
 import { buildCsv } from "../../services/export/csv";
 import { buildReportHtml, selectPageSetup } from "../../services/export/report";
+import { removeIsolates } from "../../utils/numberFormat";
 import {
   createInjectionFixture,
   createLocalizationFixture,
@@ -8,7 +9,6 @@ import {
   createWeightFixture,
   DEVICE_SETTINGS,
   NOW,
-  removeIsolates,
 } from "../support/fixtures";
 
 const createExportData = (overrides = {}) => ({

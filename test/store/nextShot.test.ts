@@ -153,14 +153,12 @@ describe("editing the schedule", () => {
 
   test("keeps the overdue state until an earlier injection counts for it", async () => {
     const stores = await startOverdueAndMoveToFriday();
-    await stores.entryStore
-      .getState()
-      .saveShot(
-        createShotValuesFixture("2027-01-12T10:00Z", {
-          occurrenceDate: "2027-01-13",
-        }),
-        null,
-      );
+    await stores.entryStore.getState().saveShot(
+      createShotValuesFixture("2027-01-12T10:00Z", {
+        occurrenceDate: "2027-01-13",
+      }),
+      null,
+    );
 
     expect(describeNextShot(stores)).toBe("2027-01-15 08:00");
   });

@@ -26,24 +26,20 @@ const BACKUP = createUserDataFixture({
 
 const ACTIONS = {
   onboarding: ({ dataStore }) =>
-    dataStore
-      .getState()
-      .completeOnboarding({
-        ...MEDICINE_VALUES,
-        weekday: 3,
-        time: "08:00",
-        siteCodes: ["ABD_L", "ABD_R"],
-      }),
+    dataStore.getState().completeOnboarding({
+      ...MEDICINE_VALUES,
+      weekday: 3,
+      time: "08:00",
+      siteCodes: ["ABD_L", "ABD_R"],
+    }),
   "log shot with a new prescribed dose": ({ entryStore }) =>
-    entryStore
-      .getState()
-      .saveShot(
-        createShotValuesFixture("2027-01-11T10:00Z", {
-          doseAmount: 7.5,
-          updatesPrescribedDose: true,
-        }),
-        null,
-      ),
+    entryStore.getState().saveShot(
+      createShotValuesFixture("2027-01-11T10:00Z", {
+        doseAmount: 7.5,
+        updatesPrescribedDose: true,
+      }),
+      null,
+    ),
   "edit shot": ({ entryStore }) =>
     entryStore
       .getState()
@@ -54,12 +50,10 @@ const ACTIONS = {
   "delete shot": ({ entryStore }) =>
     entryStore.getState().deleteEntry({ kind: "injection", record: INJECTION }),
   "undo of a shot": ({ entryStore }) =>
-    entryStore
-      .getState()
-      .undoDelete({
-        kind: "injection",
-        record: createInjectionFixture("2027-01-07T08:00Z"),
-      }),
+    entryStore.getState().undoDelete({
+      kind: "injection",
+      record: createInjectionFixture("2027-01-07T08:00Z"),
+    }),
   "add weight": ({ entryStore }) =>
     entryStore.getState().saveWeight(WEIGHT_VALUES, null),
   "edit weight": ({ entryStore }) =>
@@ -67,12 +61,10 @@ const ACTIONS = {
   "delete weight": ({ entryStore }) =>
     entryStore.getState().deleteEntry({ kind: "weight", record: WEIGHT }),
   "undo of a weight": ({ entryStore }) =>
-    entryStore
-      .getState()
-      .undoDelete({
-        kind: "weight",
-        record: createWeightFixture("2027-01-05", 91),
-      }),
+    entryStore.getState().undoDelete({
+      kind: "weight",
+      record: createWeightFixture("2027-01-05", 91),
+    }),
   "edit medicine": ({ routineStore }) =>
     routineStore.getState().updateMedicine(MEDICINE_VALUES),
   "new medicine": ({ routineStore }) =>

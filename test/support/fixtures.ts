@@ -114,5 +114,3 @@ export const createLocalizationFixture = (preferences = {}, settings = {}) =>
       "2027-01-11",
     ),
   );
-
-export const removeIsolates = (text) => text.replace(/[\u2066-\u2069]/g, "");

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../App";
-import { removeIsolates } from "./fixtures";
+import { removeIsolates } from "../../utils/numberFormat";
 import { createTestServices } from "./testServices";
 
 const SETTLE_MS = 20;

@@ -1,10 +1,10 @@
 import ar from "../../assets/locales/ar.json";
 import en from "../../assets/locales/en.json";
 import { createDefaultPreferences } from "../../domain/preferences";
+import { removeIsolates } from "../../utils/numberFormat";
 import {
   createLocalizationFixture,
   createMedicineFixture,
-  removeIsolates,
 } from "../support/fixtures";
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -90,8 +90,8 @@ describe("Arabic plurals without a native Intl.PluralRules, as on Hermes", () =>
 test.each([
   ["en", "western", "Wed 13 Jan, 08:00"],
   ["en", "arabicIndic", "Wed ١٣ Jan, ٠٨:٠٠"],
-  ["ar", "western", "الأربعاء 13 يناير، 08:00"],
-  ["ar", "arabicIndic", "الأربعاء ١٣ يناير، ٠٨:٠٠"],
+  ["ar", "western", "الأربعاء 13\u00a0يناير، 08:00"],
+  ["ar", "arabicIndic", "الأربعاء ١٣\u00a0يناير، ٠٨:٠٠"],
 ])(
   "language %s with %s numerals formats a Gregorian date as %s",
   (language, numerals, expectedText) => {

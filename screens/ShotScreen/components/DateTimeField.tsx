@@ -96,8 +96,7 @@ export const DateTimeField = () => {
 const styles = StyleSheet.create({
   // The 44 pt target overlaps the space around the label instead of adding to it.
   shortcut: {
-    marginTop: -SPACING.md,
-    marginBottom: -SPACING.sm,
+    marginVertical: -SPACING.md,
     marginHorizontal: -SPACING.sm,
   },
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BodyDiagram } from "../../../components/BodyDiagram";
 import { ChoiceTile } from "../../../components/ChoiceTile";
 import { Field } from "../../../components/forms/Field";
@@ -29,6 +29,7 @@ export const SiteField = ({ original }: Props) => {
   const {
     field: { value, onChange },
   } = useController<ShotInput, "siteCode">({ name: "siteCode" });
+  const isNarrow = useWindowDimensions().width < SIZE.narrowScreen;
   const styles = useThemedStyles(buildStyles);
 
   // Captured when the form opens, so that the labels do not change while the saved form closes.
@@ -47,9 +48,7 @@ export const SiteField = ({ original }: Props) => {
     if (code === nextSite) return t("sites.nextInRotation");
     const lastUse = siteUsage[code];
     return lastUse
-      ? t("sites.used", {
-          elapsed: formatElapsed(getRecordedDateTime(lastUse).date),
-        })
+      ? formatElapsed(getRecordedDateTime(lastUse).date)
       : t("sites.unused");
   };
 
@@ -57,7 +56,7 @@ export const SiteField = ({ original }: Props) => {
     <Field label={t("shot.site")}>
       <View style={styles.row}>
         <BodyDiagram
-          height={SIZE.diagramHeight.picker}
+          height={SIZE.diagramHeight[isNarrow ? "card" : "picker"]}
           siteCodes={siteCodes}
           selectedCode={value}
           lastCode={original ? undefined : lastSite}

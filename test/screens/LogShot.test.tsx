@@ -1,0 +1,261 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createInjectionFixture } from "../support/fixtures";
+import {
+  adjustControl,
+  advanceClockTo,
+  getControl,
+  getField,
+  press,
+  queryControl,
+  relaunchApp,
+  renderApp,
+  runAndSettle,
+  typeText,
+} from "../support/renderApp";
+
+const DOSE_LABEL = "Prescribed dose of Tirzepatide";
+const DOSE_SWITCH = "Save as my prescribed dose";
+
+const openLogShot = async (options) => {
+  const app = await renderApp({ now: "2027-01-13T08:04:30Z", ...options });
+  await press("Log shot");
+  return app;
+};
+
+const listInjections = (app) => app.connection.dumpUserTables().injections;
+
+test("Save stores the prefilled time, dose and site", async () => {
+  const app = await openLogShot({ settings: { timeZone: "Asia/Dubai" } });
+  await press("Save");
+
+  expect(listInjections(app)).toMatchObject([
+    {
+      takenAt: expect.stringMatching(/^2027-01-13T08:04:30/),
+      utcOffsetMinutes: 240,
+      doseAmount: 5,
+      doseUnit: "mg",
+      siteCode: "ABD_L",
+      note: null,
+    },
+  ]);
+});
+
+test("Save returns to Today with a toast", async () => {
+  await openLogShot();
+  await press("Save");
+
+  expect(screen.getByRole("header", { name: "Today" })).toBeOnTheScreen();
+  expect(screen.getByRole("alert")).toHaveTextContent("Shot logged");
+});
+
+test("a logged shot is still there after a relaunch", async () => {
+  const app = await openLogShot();
+  await press("Save");
+  await relaunchApp(app);
+
+  expect(
+    screen.getByText("Last shot: Wed 13 Jan, 08:04, Left abdomen"),
+  ).toBeOnTheScreen();
+});
+
+test("a double tap on Save stores one entry", async () => {
+  const app = await openLogShot();
+  const saveButton = getControl("Save");
+  await runAndSettle(() => [
+    fireEvent.press(saveButton),
+    fireEvent.press(saveButton),
+  ]);
+
+  expect(listInjections(app)).toHaveLength(1);
+});
+
+test("the form shows the last shot", async () => {
+  await openLogShot({
+    data: { injections: [createInjectionFixture("2027-01-06T08:04Z")] },
+  });
+
+  expect(
+    screen.getByText("Last shot: Wed 6 Jan, 08:04, Left abdomen"),
+  ).toBeOnTheScreen();
+});
+
+test("Yesterday moves the date and keeps the time", async () => {
+  const app = await openLogShot({ now: "2027-01-14T09:00Z" });
+  await press("Yesterday");
+  await press("Save");
+
+  expect(listInjections(app)[0].takenAt).toBe("2027-01-13T09:00:00.000Z");
+});
+
+test("a date picked in the calendar is stored", async () => {
+  const app = await openLogShot();
+  await press("Date");
+  await press("Previous month");
+  await press("Wednesday 30 December");
+  await press("Save");
+
+  expect(listInjections(app)[0].localDate).toBe("2026-12-30");
+});
+
+test("a tap on the body diagram selects a site", async () => {
+  await openLogShot();
+  await runAndSettle(() =>
+    fireEvent.press(
+      screen.getByTestId("diagram-THIGH_R", { includeHiddenElements: true }),
+    ),
+  );
+
+  expect(getControl("Right thigh", "radio")).toBeChecked();
+});
+
+test("a note over 280 characters is kept and rejected", async () => {
+  await openLogShot();
+  await typeText("Note (optional)", "💉".repeat(281));
+
+  expect(getField("Note (optional)")).toHaveDisplayValue("💉".repeat(281));
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "The note can have up to 280 characters.",
+  );
+});
+
+test("an ambiguous dose gets a message that names the ambiguity", async () => {
+  await openLogShot();
+  await typeText(DOSE_LABEL, "1,000");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "This could mean thousands or decimals. Use “.” for decimals, and no separator for thousands.",
+  );
+});
+
+describe("the future limit", () => {
+  const moveTimeForward = async (minuteCount) => {
+    await openLogShot({ now: "2027-01-13T08:04Z" });
+    await press("Time");
+    await adjustControl("Minute", minuteCount);
+  };
+
+  test("allows 5 minutes", async () => {
+    await moveTimeForward(5);
+
+    expect(getControl("Save")).toBeEnabled();
+  });
+
+  test("rejects 6 minutes", async () => {
+    await moveTimeForward(6);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "The time can't be more than 5 minutes in the future.",
+    );
+  });
+
+  test("lifts as the clock advances", async () => {
+    await moveTimeForward(6);
+    await advanceClockTo("2027-01-13T08:06Z");
+
+    expect(getControl("Save")).toBeEnabled();
+  });
+});
+
+test.each([
+  ["Save anyway", 2],
+  ["Cancel", 1],
+])(
+  "a second shot on one day asks first; %s leaves %i stored",
+  async (answer, expectedCount) => {
+    const app = await openLogShot({
+      data: { injections: [createInjectionFixture("2027-01-13T07:00Z")] },
+    });
+    await press("Save");
+    expect(
+      screen.getByRole("header", {
+        name: "Another shot is already logged today",
+      }),
+    ).toBeOnTheScreen();
+    await press(answer);
+
+    expect(listInjections(app)).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  ["Yes", /^Next shot, Wednesday, 20 January/],
+  ["No", /^Next shot, Tomorrow, Wednesday 13 January/],
+])(
+  "a shot on Tuesday asks whether it counts for Wednesday; the answer is %s",
+  async (answer, expectedLabel) => {
+    await openLogShot({ now: "2027-01-12T20:00Z" });
+    await press("Save");
+    expect(
+      screen.getByRole("header", {
+        name: "Is this your shot for Wednesday 13 January?",
+      }),
+    ).toBeOnTheScreen();
+    await press(answer);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+describe("the prescribed-dose switch", () => {
+  const getPrescribedAmount = (app) =>
+    app.connection.dumpUserTables().medicines[0].doseAmount;
+
+  test("is absent while the dose equals the prescribed one", async () => {
+    await openLogShot();
+    await typeText(DOSE_LABEL, "5.0");
+
+    expect(queryControl(DOSE_SWITCH, "switch")).toBeNull();
+  });
+
+  test("is off by default, which keeps the prescribed dose", async () => {
+    const app = await openLogShot();
+    await typeText(DOSE_LABEL, "7.5");
+    expect(getControl(DOSE_SWITCH, "switch")).not.toBeChecked();
+    await press("Save");
+
+    expect(getPrescribedAmount(app)).toBe(5);
+  });
+
+  test("updates the next prefill when switched on", async () => {
+    await openLogShot();
+    await typeText(DOSE_LABEL, "7.5");
+    await press(DOSE_SWITCH, "switch");
+    await press("Save");
+    await press("Log shot");
+
+    expect(getField(DOSE_LABEL)).toHaveDisplayValue("7.5");
+  });
+});
+
+test("changing the unit does not convert the amount", async () => {
+  const app = await openLogShot();
+  await press("mL", "radio");
+  await press("Save");
+
+  expect(listInjections(app)).toMatchObject([
+    { doseAmount: 5, doseUnit: "mL" },
+  ]);
+});
+
+describe("after a failed write", () => {
+  let app;
+  beforeEach(async () => {
+    app = await openLogShot();
+    await typeText("Note (optional)", "New pen");
+    app.connection.shouldFail = (sql) => sql === "COMMIT";
+    await press("Save");
+  });
+
+  test("the form says so", () => {
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "Couldn't save. Your entry is still here.",
+    );
+  });
+
+  test("a second Save stores what was typed", async () => {
+    app.connection.shouldFail = () => false;
+    await press("Save");
+
+    expect(listInjections(app)).toMatchObject([{ note: "New pen" }]);
+  });
+});
