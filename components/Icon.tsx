@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../hooks/useTheme";
 import { ICON_SIZE } from "../theme/metrics";
@@ -10,7 +11,12 @@ type Props = {
   size?: keyof typeof ICON_SIZE;
 };
 
-export const Icon = ({ name, color = "text", size = "md" }: Props) => {
+// Memoised, because an SVG is the most expensive part of a row or a button to render.
+export const Icon = memo(function Icon({
+  name,
+  color = "text",
+  size = "md",
+}: Props) {
   const { colors, direction } = useTheme();
   const Glyph = ICONS[name];
   const isMirrored = direction === "rtl" && DIRECTIONAL_ICONS.includes(name);
@@ -20,6 +26,6 @@ export const Icon = ({ name, color = "text", size = "md" }: Props) => {
       <Glyph color={colors[color]} size={ICON_SIZE[size]} />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,6 +1,5 @@
 // Read-only queries that combine injections and weights.
 import { MIN_DATE } from "../constants/limits";
-import { groupDosePeriods } from "../domain/dose";
 import { mergeEntries } from "../domain/entries";
 import type {
   Entry,
@@ -13,9 +12,10 @@ import type { DateRange } from "../types/time";
 import type { SqlConnection } from "../types/sql";
 import {
   countInjections,
+  findInjectionDateBefore,
   getInjectionSummary,
   getSiteUsage,
-  listDoseRecords,
+  listDosePeriods,
   listInjectionPage,
   listLatestInjections,
 } from "./injectionRepository";
@@ -90,15 +90,20 @@ export const readWeightSeries = async (
   connection: SqlConnection,
   range: DateRange,
 ): Promise<WeightSeries> => {
-  const periods = groupDosePeriods(
-    await listDoseRecords(connection, range.startDate),
+  // The shot before the range tells whether the first shot in the range is a change.
+  const previousDate = await findInjectionDateBefore(
+    connection,
+    range.startDate,
   );
+  const periods = await listDosePeriods(connection, {
+    ...range,
+    startDate: previousDate ?? range.startDate,
+  });
   return {
     range,
     points: await listWeightPoints(connection, range),
     doseChanges: periods.filter(
-      ({ startDate }) =>
-        startDate >= range.startDate && startDate <= range.endDate,
+      ({ startDate }) => startDate >= range.startDate,
     ),
   };
 };

@@ -1,6 +1,6 @@
 import { MAX_DATE } from "../constants/limits";
 import type {
-  DoseRecord,
+  DosePeriod,
   InjectionSummary,
   PageQuery,
   SiteUsage,
@@ -125,14 +125,38 @@ export const getSiteUsage = async (
   );
 };
 
-/** Oldest first, starting at the last date before `startDate`, so that a first change is visible. */
-export const listDoseRecords = (
+/** Returns the latest recorded date before `date`, or `null` if there is none. */
+export const findInjectionDateBefore = async (
   connection: SqlConnection,
-  startDate: CalendarDate,
-): Promise<DoseRecord[]> =>
-  connection.getAllAsync<DoseRecord>(
-    `SELECT localDate AS date, medicineId, doseAmount, doseUnit FROM injections
-     WHERE localDate >= ifnull((SELECT max(localDate) FROM injections WHERE localDate < ?1), ?1)
-     ORDER BY localDate, takenAt, id`,
-    [startDate],
+  date: CalendarDate,
+): Promise<CalendarDate | null> => {
+  const [row] = await connection.getAllAsync<{
+    previousDate: CalendarDate | null;
+  }>(
+    "SELECT max(localDate) AS previousDate FROM injections WHERE localDate < ?",
+    [date],
+  );
+  return row?.previousDate ?? null;
+};
+
+/**
+ * Oldest first. Within one period, a shot's position among all shots and its position among shots
+ * of the same dose differ by a constant, which identifies the period.
+ */
+export const listDosePeriods = (
+  connection: SqlConnection,
+  { startDate, endDate }: DateRange,
+): Promise<DosePeriod[]> =>
+  connection.getAllAsync<DosePeriod>(
+    `SELECT medicineId, doseAmount, doseUnit,
+       min(localDate) AS startDate, max(localDate) AS endDate, count(*) AS shotCount
+     FROM (
+       SELECT localDate, medicineId, doseAmount, doseUnit,
+         row_number() OVER (ORDER BY localDate, takenAt, id) AS position,
+         row_number() OVER (PARTITION BY medicineId, doseAmount, doseUnit ORDER BY localDate, takenAt, id) AS dosePosition
+       FROM injections WHERE localDate BETWEEN ? AND ?
+     )
+     GROUP BY medicineId, doseAmount, doseUnit, position - dosePosition
+     ORDER BY min(position)`,
+    [startDate, endDate],
   );

@@ -2,7 +2,10 @@ import type { StoreApi } from "zustand";
 import { MAX_BACKUP_MEGABYTES } from "../constants/limits";
 import { BYTES_PER_MEGABYTE } from "../constants/units";
 import type { Database } from "../database/Database";
-import { listInjections } from "../database/injectionRepository";
+import {
+  listDosePeriods,
+  listInjections,
+} from "../database/injectionRepository";
 import { listMedicines } from "../database/medicineRepository";
 import { readUserData } from "../database/userData";
 import { listWeightPoints, listWeights } from "../database/weightRepository";
@@ -44,6 +47,7 @@ const readExportData = async (
   range,
   medicines: await listMedicines(connection),
   injections: await listInjections(connection, range),
+  dosePeriods: await listDosePeriods(connection, range),
   weights: await listWeights(connection, range),
   weightPoints: await listWeightPoints(connection, range),
 });

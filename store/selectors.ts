@@ -5,6 +5,7 @@ import {
   buildWidgetSnapshot,
   type WidgetSnapshot,
 } from "../services/widgets/widgetSnapshot";
+import type { SiteCode } from "../types/records";
 import type { Stores } from "./createStores";
 
 export const selectNextShot = ({
@@ -23,14 +24,20 @@ export const selectNextShot = ({
   );
 };
 
+export const selectNextSiteCode = ({
+  routineStore,
+  entryStore,
+}: Stores): SiteCode | null =>
+  selectNextSite(
+    routineStore.getState().sites,
+    entryStore.getState().siteUsage,
+  );
+
 /** Returns `null` when there is no medicine, which the widgets show as "Set up". */
 export const selectWidgetSnapshot = (stores: Stores): WidgetSnapshot | null => {
-  const { siteUsage, lastWeight } = stores.entryStore.getState();
+  const { lastWeight } = stores.entryStore.getState();
   const nextShot = selectNextShot(stores);
-  const nextSite = selectNextSite(
-    stores.routineStore.getState().sites,
-    siteUsage,
-  );
+  const nextSite = selectNextSiteCode(stores);
   if (nextShot === null || nextSite === null) return null;
 
   const { entitlement } = stores.entitlementStore.getState();

@@ -43,9 +43,6 @@ export type EntryOverview = {
   lastWeight: WeightEntry | null;
 };
 
-export type DoseRecord = Dose &
-  Pick<Injection, "medicineId"> & { date: CalendarDate };
-
 /** Consecutive shots of one medicine at one dose. */
 export type DosePeriod = Dose & {
   medicineId: string;

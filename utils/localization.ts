@@ -21,9 +21,10 @@ const createFormatters = ({ t }: i18n, settings: DisplaySettings) => {
   const numbers = createNumberFormat(settings);
   const dates = createDateFormat(t, numbers, settings);
   const { weightUnit } = settings;
+  const weightUnitLabel = t(`units.${weightUnit}`);
 
   const appendWeightUnit = (amount: string): string =>
-    t("common.quantity", { amount, unit: t(`units.${weightUnit}`) });
+    t("common.quantity", { amount, unit: weightUnitLabel });
 
   const formatWeightValue = (valueKg: number): string =>
     numbers.formatDecimal(roundWeight(valueKg, weightUnit), 1);

@@ -1,27 +1,10 @@
-import { useId } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import Svg, {
-  Circle,
-  Defs,
-  Ellipse,
-  LinearGradient,
-  Path,
-  Stop,
-} from "react-native-svg";
-import { useTheme } from "../../hooks/useTheme";
 import { SIZE } from "../../theme/metrics";
 import type { SiteCode } from "../../types/records";
 import { AppText } from "../AppText";
-import {
-  BODY_PATH,
-  FADE_START_Y,
-  HEAD,
-  NAVEL,
-  SIDE_LABEL,
-  SITE_POSITIONS,
-  VIEW_BOX,
-} from "./geometry";
+import { NAVEL, SIDE_LABEL, SITE_POSITIONS, VIEW_BOX } from "./geometry";
+import { Silhouette } from "./Silhouette";
 import { SelectedSiteMarker, SiteMarker } from "./SiteMarker";
 
 type Props = {
@@ -56,8 +39,6 @@ export const BodyDiagram = ({
   onPressSite,
 }: Props) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const gradientId = useId();
   const scale = height / VIEW_BOX.height;
   const width = VIEW_BOX.width * scale;
   const labelBox = {
@@ -75,28 +56,7 @@ export const BodyDiagram = ({
       aria-hidden
       style={[styles.diagram, { width, height, direction: "ltr" }]}
     >
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
-      >
-        <Defs>
-          <LinearGradient
-            id={gradientId}
-            gradientUnits="userSpaceOnUse"
-            x1={0}
-            y1={FADE_START_Y}
-            x2={0}
-            y2={VIEW_BOX.height}
-          >
-            <Stop offset={0} stopColor={colors.diagramFill} />
-            <Stop offset={1} stopColor={colors.diagramFill} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Ellipse {...HEAD} fill={colors.diagramFill} />
-        <Path d={BODY_PATH} fill={`url(#${gradientId})`} />
-        <Circle {...NAVEL} fill={colors.outline} />
-      </Svg>
+      <Silhouette width={width} height={height} />
       <AppText
         variant="gridLabel"
         color="secondaryText"

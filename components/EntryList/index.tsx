@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { useEntryPages } from "../../hooks/useEntryPages";
 import { useFormatters } from "../../hooks/useFormatters";
 import { SIZE, SPACING } from "../../theme/metrics";
-import type { Entry, EntryFilter } from "../../types/entries";
+import type { EntryFilter } from "../../types/entries";
 import { EmptyState } from "../EmptyState";
-import { ListRow, type RowContent } from "../ListRow";
 import { LoadingState } from "../LoadingState";
 import { SectionTitle } from "../SectionTitle";
+import { type DescribeEntry, EntryRow } from "./EntryRow";
 import { buildListItems, type ListItem } from "./listItems";
 import { LockedBanner } from "./LockedBanner";
 
@@ -19,7 +19,7 @@ type Props = {
   header: ReactElement;
   emptyState: ReactElement;
   /** Must be memoised. It is called for visible rows only. */
-  describeEntry: (entry: Entry, olderEntry: Entry | undefined) => RowContent;
+  describeEntry: DescribeEntry;
 };
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -32,7 +32,6 @@ export const EntryList = ({
   describeEntry,
 }: Props) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatMonthYear } = useFormatters();
   const { loaded, hasFailed, retry, loadNextPage } = useEntryPages(filter);
   const items = useMemo(() => buildListItems(loaded?.entries ?? []), [loaded]);
@@ -48,24 +47,20 @@ export const EntryList = ({
           </View>
         );
       }
-      const { kind, record } = item.entry;
-      const handlePress = (): void =>
-        kind === "injection"
-          ? navigation.navigate("Shot", { injection: record })
-          : navigation.navigate("WeightEntry", { weight: record });
+      const { entry, olderEntry, isFirst, isLast } = item;
       return (
         <View style={styles.inset}>
-          <ListRow
-            kind="entry"
-            {...describeEntry(item.entry, item.olderEntry)}
-            isFirst={item.isFirst}
-            isLast={item.isLast}
-            onPress={handlePress}
+          <EntryRow
+            entry={entry}
+            olderEntry={olderEntry}
+            isFirst={isFirst}
+            isLast={isLast}
+            describeEntry={describeEntry}
           />
         </View>
       );
     },
-    [describeEntry, formatMonthYear, navigation],
+    [describeEntry, formatMonthYear],
   );
 
   const renderFooter = (): ReactElement | null => {

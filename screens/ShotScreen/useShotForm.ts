@@ -8,21 +8,23 @@ import {
 } from "../../domain/forms/shotForm";
 import { getRecordedDateTime, toRecordedTime } from "../../domain/timeZone";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useActiveMedicine, useNextSite } from "../../hooks/useRoutine";
+import { useActiveMedicine } from "../../hooks/useRoutine";
 import { useDeviceStore, useStores } from "../../hooks/useStores";
+import { selectNextSiteCode } from "../../store/selectors";
 import type { Injection } from "../../types/records";
 
 /** Prefilled from `original`, or for a new shot with now, the prescribed dose and the next site. */
 export const useShotForm = (
   original: Injection | null,
 ): UseFormReturn<ShotInput, unknown, ShotValues> => {
-  const { device } = useStores().services;
+  const stores = useStores();
+  const { device } = stores.services;
   const { formatDecimalInput } = useFormatters();
   const { timeZone, decimalSeparator } = useDeviceStore(
     (state) => state.settings,
   );
   const medicine = useActiveMedicine();
-  const nextSite = useNextSite();
+  const [nextSite] = useState(() => selectNextSiteCode(stores));
   const [initialTime] = useState(
     () => original ?? toRecordedTime(device.getNow(), timeZone),
   );

@@ -1,4 +1,4 @@
-import type { WeightPoint } from "../../types/entries";
+import type { DosePeriod, WeightPoint } from "../../types/entries";
 import type { Injection, Medicine, WeightEntry } from "../../types/records";
 import type { DateRange } from "../../types/time";
 
@@ -7,6 +7,7 @@ export type ExportData = {
   range: DateRange;
   medicines: Medicine[];
   injections: Injection[];
+  dosePeriods: DosePeriod[];
   weights: WeightEntry[];
   weightPoints: WeightPoint[];
 };

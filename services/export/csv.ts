@@ -67,7 +67,7 @@ const toRow = (
     type: "shot",
     date: getRecordedDateTime(record).date,
     taken_at: moment
-      .utc(record.takenAt)
+      .utc(Date.parse(record.takenAt))
       .utcOffset(record.utcOffsetMinutes)
       .locale("en")
       .format("YYYY-MM-DDTHH:mm:ssZ"),

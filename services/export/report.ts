@@ -1,5 +1,3 @@
-import { groupDosePeriods } from "../../domain/dose";
-import { getRecordedDateTime } from "../../domain/timeZone";
 import { REPORT_CSS, REPORT_METRICS } from "../../theme/report";
 import type { Localization } from "../../utils/localization";
 import type { PageSetup } from "../files/FileService";
@@ -112,21 +110,15 @@ export const buildReportHtml = (
     settings,
   } = localization;
   const width = page.width - 2 * page.margin;
-  const periods = groupDosePeriods(
-    data.injections.map((injection) => ({
-      ...injection,
-      ...getRecordedDateTime(injection),
-    })),
-  );
 
   const report = new ReportPages({
     width,
     height: page.height - 2 * page.margin - REPORT_METRICS.reservedHeight,
   });
   report.addBlock(buildSummaryBlock(data, localization));
-  report.addTable(buildDoseTable(periods, data, localization));
+  report.addTable(buildDoseTable(data, localization));
   if (data.weightPoints.length > 0)
-    report.addBlock(buildChartBlock(data, periods, width, localization));
+    report.addBlock(buildChartBlock(data, width, localization));
   report.addTable(buildShotTable(data, localization));
   for (const table of buildWeightTables(data, localization))
     report.addTable(table);

@@ -1,4 +1,3 @@
-import type { DosePeriod } from "../../types/entries";
 import { REPORT_METRICS } from "../../theme/report";
 import {
   buildDoseMarkerPath,
@@ -32,8 +31,7 @@ const renderLabel = (
   `<bdi class="${className}" style="left:${left}pt;top:${top}pt;width:${width}pt">${escapeHtml(text)}</bdi>`;
 
 export const buildChartBlock = (
-  { weightPoints, range }: ExportData,
-  doseChanges: DosePeriod[],
+  { weightPoints, dosePeriods, range }: ExportData,
   width: number,
   localization: Localization,
 ): ReportBlock => {
@@ -47,7 +45,7 @@ export const buildChartBlock = (
   const layout = computeChartLayout(
     {
       points: weightPoints,
-      doseChanges,
+      doseChanges: dosePeriods,
       range: fitRangeToPoints(range, weightPoints),
       frame,
       width,

@@ -1,4 +1,3 @@
-import type { DosePeriod } from "../../types/entries";
 import { getMedicineName } from "../../domain/medicine";
 import { getRecordedDateTime } from "../../domain/timeZone";
 import type { Localization } from "../../utils/localization";
@@ -18,8 +17,7 @@ const formatNoteCell = (
         .join("\n");
 
 export const buildDoseTable = (
-  periods: DosePeriod[],
-  { medicines }: ExportData,
+  { dosePeriods, medicines }: ExportData,
   { translator: { t }, formatters }: Localization,
 ): ReportTable => ({
   title: t("report.doses"),
@@ -31,7 +29,7 @@ export const buildDoseTable = (
     { title: t("report.dose"), share: 0.18 },
     { title: t("history.filters.shots"), share: 0.12 },
   ],
-  rows: periods.map((period) => [
+  rows: dosePeriods.map((period) => [
     formatters.formatFullDate(period.startDate),
     formatters.formatFullDate(period.endDate),
     formatters.isolateUserText(getMedicineName(medicines, period.medicineId)),

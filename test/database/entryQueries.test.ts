@@ -5,6 +5,7 @@ import {
   listEntryPage,
   readWeightSeries,
 } from "../../database/entryQueries";
+import { listDosePeriods } from "../../database/injectionRepository";
 import { listWeightPoints } from "../../database/weightRepository";
 import { createFixture } from "../../dev/fixtures/fixtures";
 import { getEntryKey, mergeEntries } from "../../domain/entries";
@@ -70,6 +71,41 @@ test("the entry range is null without entries", async () => {
   expect(
     await getEntryRange(await createSeededConnection(createUserDataFixture())),
   ).toBeNull();
+});
+
+test("a return to an earlier dose starts a new dose period", async () => {
+  const injections = [
+    ["2026-12-16", 2.5],
+    ["2026-12-23", 2.5],
+    ["2026-12-30", 5],
+    ["2027-01-06", 2.5],
+  ].map(([date, doseAmount]) =>
+    createInjectionFixture(`${date}T08:00Z`, { doseAmount }),
+  );
+  const connection = await createSeededConnection(
+    createUserDataFixture({ injections }),
+  );
+
+  expect(await listDosePeriods(connection, UNTIL_TODAY)).toMatchObject([
+    {
+      doseAmount: 2.5,
+      startDate: "2026-12-16",
+      endDate: "2026-12-23",
+      shotCount: 2,
+    },
+    {
+      doseAmount: 5,
+      startDate: "2026-12-30",
+      endDate: "2026-12-30",
+      shotCount: 1,
+    },
+    {
+      doseAmount: 2.5,
+      startDate: "2027-01-06",
+      endDate: "2027-01-06",
+      shotCount: 1,
+    },
+  ]);
 });
 
 test("a dose change on the first date of a range is found", async () => {

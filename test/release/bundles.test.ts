@@ -5,32 +5,28 @@ import { readProjectFile, ROOT_DIRECTORY, runCommand } from "./commands";
 const OUTPUT_DIRECTORY = "build/release";
 const MAX_IOS_BYTECODE_BYTES = 5_300_000;
 
-const getBundlePath = (platform) =>
-  path.join(
-    OUTPUT_DIRECTORY,
-    JSON.parse(readProjectFile(`${OUTPUT_DIRECTORY}/metadata.json`))
-      .fileMetadata[platform].bundle,
-  );
-
-beforeAll(() => {
+/** Returns the path of the exported bundle. */
+const exportBundle = (platform, ...options) => {
   runCommand("npx", [
     "expo",
     "export",
     "--platform",
-    "ios",
-    "--platform",
-    "android",
-    "--source-maps",
+    platform,
     "--output-dir",
     OUTPUT_DIRECTORY,
+    ...options,
   ]);
-});
+  const { fileMetadata } = JSON.parse(
+    readProjectFile(`${OUTPUT_DIRECTORY}/metadata.json`),
+  );
+  return path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
+};
 
-test.each(["ios", "android"])(
+test.each(["android", "ios"])(
   "the %s bundle holds the app and nothing from dev/ or test/",
   (platform) => {
     const { sources } = JSON.parse(
-      readProjectFile(`${getBundlePath(platform)}.map`),
+      readProjectFile(`${exportBundle(platform, "--source-maps")}.map`),
     );
     const projectSources = sources.filter(
       (source) => !source.includes("node_modules/"),
@@ -43,8 +39,9 @@ test.each(["ios", "android"])(
   },
 );
 
+// Without --source-maps, the bytecode also holds its debug information.
 test("the iOS bytecode is within its size budget", () => {
   expect(
-    statSync(path.join(ROOT_DIRECTORY, getBundlePath("ios"))).size,
+    statSync(path.join(ROOT_DIRECTORY, exportBundle("ios"))).size,
   ).toBeLessThanOrEqual(MAX_IOS_BYTECODE_BYTES);
 });

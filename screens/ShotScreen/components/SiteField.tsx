@@ -9,13 +9,10 @@ import { SITE_CODES } from "../../../constants/sites";
 import type { ShotInput } from "../../../domain/forms/shotForm";
 import { getRecordedDateTime } from "../../../domain/timeZone";
 import { useFormatters } from "../../../hooks/useFormatters";
-import {
-  useEnabledSiteCodes,
-  useLastInjection,
-  useNextSite,
-} from "../../../hooks/useRoutine";
-import { useEntryStore } from "../../../hooks/useStores";
+import { useEnabledSiteCodes } from "../../../hooks/useRoutine";
+import { useStores } from "../../../hooks/useStores";
 import { useThemedStyles } from "../../../hooks/useTheme";
+import { selectNextSiteCode } from "../../../store/selectors";
 import { SIZE, SPACING } from "../../../theme/metrics";
 import type { Theme } from "../../../theme/theme";
 import type { Injection, SiteCode } from "../../../types/records";
@@ -25,6 +22,7 @@ type Props = { original: Injection | null };
 export const SiteField = ({ original }: Props) => {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatters();
+  const stores = useStores();
   const enabledCodes = useEnabledSiteCodes();
   const {
     field: { value, onChange },
@@ -32,12 +30,11 @@ export const SiteField = ({ original }: Props) => {
   const isNarrow = useWindowDimensions().width < SIZE.narrowScreen;
   const styles = useThemedStyles(buildStyles);
 
-  // Captured when the form opens, so that the labels do not change while the saved form closes.
-  const [{ nextSite, lastSite, siteUsage }] = useState({
-    nextSite: useNextSite(),
-    lastSite: useLastInjection()?.siteCode,
-    siteUsage: useEntryStore((state) => state.siteUsage),
-  });
+  // Read once, so that the labels do not change while the saved form closes.
+  const [{ latestInjections, siteUsage }] = useState(
+    stores.entryStore.getState,
+  );
+  const [nextSite] = useState(() => selectNextSiteCode(stores));
 
   // An edited entry keeps its site even if that site has since been disabled.
   const siteCodes = SITE_CODES.filter(
@@ -59,7 +56,7 @@ export const SiteField = ({ original }: Props) => {
           height={SIZE.diagramHeight[isNarrow ? "card" : "picker"]}
           siteCodes={siteCodes}
           selectedCode={value}
-          lastCode={original ? undefined : lastSite}
+          lastCode={original ? undefined : latestInjections[0]?.siteCode}
           onPressSite={onChange}
         />
         <View
