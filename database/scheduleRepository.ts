@@ -19,10 +19,7 @@ const TABLE: Table<Schedule> = {
   booleanColumns: ["enabled"],
 };
 
-export type ReminderRegistration = Pick<
-  Schedule,
-  "notificationId" | "timezone"
->;
+type ReminderRegistration = Pick<Schedule, "notificationId" | "timezone">;
 
 export const getSchedule = async (
   connection: SqlConnection,

@@ -5,7 +5,7 @@ export type DecimalError =
   | "multipleSeparators"
   | "ambiguousSeparator";
 
-export type DecimalResult =
+type DecimalResult =
   { value: number; decimalCount: number } | { error: DecimalError };
 
 export const ARABIC_DECIMAL_SEPARATOR = "٫";

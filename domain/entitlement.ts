@@ -27,8 +27,8 @@ export const getActivePlan = (
     : null;
 
 /**
- * Merges the store's `purchases` into `cache`. A cached product that the store does not mention is
- * kept, because StoreKit can return an empty list without an error while offline.
+ * Merges the store's `purchases` into `cache`. Only a revocation ends the cached product early:
+ * while offline, StoreKit can omit a purchase, or its grace period, without an error.
  */
 export const resolveEntitlement = (
   cache: Entitlement | null,
@@ -36,12 +36,11 @@ export const resolveEntitlement = (
   now: number,
 ): Entitlement => {
   const grants: Grant[] = purchases.filter((purchase) => !purchase.isRevoked);
-  if (
-    cache?.plusActive &&
-    !purchases.some((purchase) => purchase.productId === cache.productId)
-  ) {
-    grants.push(cache);
-  }
+  const isCacheRevoked = purchases.some(
+    (purchase) => purchase.isRevoked && purchase.productId === cache?.productId,
+  );
+  if (cache?.plusActive && !isCacheRevoked) grants.push(cache);
+
   const [longestGrant] = grants
     .filter((grant) => getGrantEnd(grant) > now)
     .sort((first, second) => getGrantEnd(second) - getGrantEnd(first));

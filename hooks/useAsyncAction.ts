@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-export type AsyncAction = {
+type AsyncAction = {
   /** Runs `task`, unless a task is already running. Never rejects. */
   run: (task: () => Promise<unknown>) => Promise<void>;
   isRunning: boolean;

@@ -17,7 +17,7 @@ type LoadedEntries = {
   lockedEntryCount: number;
 };
 
-export type EntryPages = {
+type EntryPages = {
   /** `undefined` until the first page has loaded. */
   loaded: LoadedEntries | undefined;
   hasFailed: boolean;

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import type { EntryReader } from "../store/entryReader";
 import { useEntryStore, useStores } from "./useStores";
 
-export type QueryState<Result> = {
+type QueryState<Result> = {
   /** `undefined` until the first result. The previous result stays while the query runs again. */
   data: Result | undefined;
   hasFailed: boolean;

@@ -8,6 +8,8 @@ export type DialogRequest<Value> = {
     value: Value;
     variant: "primary" | "tonal" | "danger";
   }[];
+  /** Disables the actions for a moment, so that a double tap on a previous dialog cannot confirm. */
+  isDelayed?: boolean;
   /** Defaults to "Cancel". */
   cancelLabel?: string;
 };

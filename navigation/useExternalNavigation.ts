@@ -1,4 +1,7 @@
-import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
+import {
+  type NavigationContainerRefWithCurrent,
+  StackActions,
+} from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { Linking } from "react-native";
 import { URL_SCHEME } from "../constants/app";
@@ -28,7 +31,13 @@ export const useExternalNavigation = (
     const hasRoutine = stores.routineStore.getState().schedule !== null;
     if (destination === "Today" || (destination === "Setup" && hasRoutine)) {
       navigationRef.navigate("Tabs", { screen: "Today" }, { pop: true });
-    } else if (navigationRef.getCurrentRoute()?.name !== destination) {
+    } else if (
+      destination === "Shot" &&
+      navigationRef.getCurrentRoute()?.name === "Shot"
+    ) {
+      // A form left open since an earlier day is still prefilled with that day.
+      navigationRef.dispatch(StackActions.replace("Shot"));
+    } else {
       navigationRef.navigate(destination);
     }
   };

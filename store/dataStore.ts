@@ -27,7 +27,7 @@ import { type PreferenceState, readPreferences } from "./preferenceStore";
 import type { RoutineState } from "./routineStore";
 
 /** Actions that load or replace the stored data as a whole. */
-export type DataState = {
+type DataState = {
   status: "loading" | "ready" | "failed" | "unsupportedSchema";
   /** Never rejects, and never erases anything; a failure sets `status`. */
   loadData: () => Promise<void>;

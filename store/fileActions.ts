@@ -26,7 +26,7 @@ import type { DeviceState } from "./deviceStore";
 
 export type ExportFormat = "pdf" | "csv";
 
-export type FileActions = {
+type FileActions = {
   shareExport: (range: DateRange, format: ExportFormat) => Promise<void>;
   shareBackup: () => Promise<void>;
   /** Validates the picked file without writing anything. Resolves with `null` on cancel. */

@@ -15,7 +15,7 @@ import type { DeviceState } from "./deviceStore";
 import type { EntryState } from "./entryStore";
 import type { RoutineState } from "./routineStore";
 
-export type ReminderState = {
+type ReminderState = {
   /** `null` until the first sync has read it. */
   permission: PermissionStatus | null;
   hasSyncFailed: boolean;

@@ -6,7 +6,7 @@ export type Toast = {
   action?: { label: string; onPress: () => void };
 };
 
-export type ToastState = {
+type ToastState = {
   toast: Toast | null;
   showToast: (toast: Toast) => void;
   hideToast: () => void;

@@ -101,6 +101,15 @@ describe("a tap on the reminder", () => {
     expect(app.connection.dumpUserTables().injections).toEqual([]);
   });
 
+  test("replaces a Log Shot form that was left open on an earlier day", async () => {
+    const app = await renderApp();
+    await press("Log shot");
+    jest.setSystemTime(Date.parse("2027-01-13T08:00Z"));
+    await runAndSettle(() => app.reminders.tapReminder());
+
+    expect(screen.getByText("Today, 13 Jan")).toBeOnTheScreen();
+  });
+
   test("opens Today when the shot is already logged", async () => {
     const app = await renderApp({
       now: "2027-01-13T08:00Z",

@@ -1,3 +1,4 @@
+import { MONTHS_PER_YEAR } from "../constants/units";
 import {
   addDays,
   addMonths,
@@ -7,7 +8,7 @@ import {
 } from "../domain/calendar";
 import type { CalendarDate, DateRange } from "../types/time";
 
-export type ValueAxis = {
+type ValueAxis = {
   min: number;
   max: number;
   ticks: number[];
@@ -25,7 +26,6 @@ const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12];
 const MAX_DAYS_FOR_DAY_TICKS = 62;
 const AVERAGE_DAYS_PER_MONTH = 30.44;
-const MONTHS_PER_YEAR = 12;
 
 /** Returns round ticks that enclose `values`. Equal values get one step on each side. */
 export const computeValueAxis = (values: number[]): ValueAxis => {

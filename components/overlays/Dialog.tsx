@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -17,12 +18,19 @@ export const Dialog = <Value,>({
   title,
   message,
   actions,
+  isDelayed = false,
   cancelLabel,
   onClose,
 }: Props<Value>) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useThemedStyles(buildStyles);
+  const [isWaiting, setWaiting] = useState(isDelayed);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setWaiting(false), DURATION.long);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Animated.View
@@ -51,6 +59,7 @@ export const Dialog = <Value,>({
               key={label}
               label={label}
               variant={variant}
+              isDisabled={isWaiting}
               onPress={() => onClose(value)}
             />
           ))}

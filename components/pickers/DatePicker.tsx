@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { MONTHS_PER_YEAR } from "../../constants/units";
 import {
   addMonths,
+  getLaterDate,
   getMonthStart,
   listMonthWeeks,
   listWeekdays,
@@ -19,7 +21,7 @@ import { Touchable } from "../Touchable";
 
 type Props = { value: CalendarDate; onChange: (date: CalendarDate) => void };
 
-const MONTHS_PER_YEAR = 12;
+const FIRST_MONTH_START = "2000-01-01";
 
 /** A month calendar. Dates after today cannot be picked. */
 export const DatePicker = ({ value, onChange }: Props) => {
@@ -32,7 +34,10 @@ export const DatePicker = ({ value, onChange }: Props) => {
   const isLastMonth = monthStart >= lastMonthStart;
 
   const moveByMonths = (monthCount: number): void => {
-    const requestedMonth = addMonths(monthStart, monthCount);
+    const requestedMonth = getLaterDate(
+      FIRST_MONTH_START,
+      addMonths(monthStart, monthCount),
+    );
     setMonthStart(
       requestedMonth > lastMonthStart ? lastMonthStart : requestedMonth,
     );

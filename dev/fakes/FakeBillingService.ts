@@ -19,7 +19,7 @@ export const BILLING_MODES = [
   "unavailable",
 ] as const;
 
-export type BillingMode = (typeof BILLING_MODES)[number];
+type BillingMode = (typeof BILLING_MODES)[number];
 
 type KeyValueStorage = Pick<Storage, "getItem" | "setItem">;
 

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { FormProvider, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Footnote } from "../../components/Footnote";
 import { MedicineFields } from "../../components/forms/MedicineFields";
-import { SaveFooter } from "../../components/forms/SaveFooter";
-import { Page } from "../../components/pages/Page";
+import { FormPage } from "../../components/pages/FormPage";
 import {
   createMedicineForm,
   type MedicineInput,
@@ -42,8 +41,7 @@ export const MedicineScreen = () => {
       note: medicine.note ?? "",
     },
   });
-  const { isDirty, errors } = form.formState;
-  const { submit, failureMessage } = useFormScreen(isDirty);
+  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const askAboutName = (name: string): Promise<NameChange | null> =>
     showDialog<NameChange>({
@@ -79,22 +77,17 @@ export const MedicineScreen = () => {
       return { message: t("form.saved") };
     });
 
-  const footer = (
-    <SaveFooter
-      onSave={form.handleSubmit(handleSave)}
-      isDisabled={Object.keys(errors).length > 0}
-      failureMessage={failureMessage}
-    />
-  );
-
   return (
-    <FormProvider {...form}>
-      <Page title={t("medicine.name")} footer={footer}>
-        <MedicineFields />
-        <Footnote
-          text={`${t("medicine.pastEntries")} ${t("medicine.disclaimer")}`}
-        />
-      </Page>
-    </FormProvider>
+    <FormPage
+      title={t("medicine.name")}
+      form={form}
+      onSave={handleSave}
+      errorMessage={failureMessage}
+    >
+      <MedicineFields />
+      <Footnote
+        text={`${t("medicine.pastEntries")} ${t("medicine.disclaimer")}`}
+      />
+    </FormPage>
   );
 };

@@ -1,8 +1,7 @@
-import { Controller, FormProvider, useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { SaveFooter } from "../../components/forms/SaveFooter";
 import { WeeklyTimeFields } from "../../components/forms/WeeklyTimeFields";
-import { Page } from "../../components/pages/Page";
+import { FormPage } from "../../components/pages/FormPage";
 import { SwitchRow } from "../../components/SwitchRow";
 import { requireSchedule, type ScheduleValues } from "../../domain/schedule";
 import { useFormScreen } from "../../hooks/useFormScreen";
@@ -30,31 +29,26 @@ export const ReminderScreen = () => {
     });
 
   return (
-    <FormProvider {...form}>
-      <Page
-        title={t("reminder.title")}
-        footer={
-          <SaveFooter
-            onSave={form.handleSubmit(handleSave)}
-            failureMessage={failureMessage}
+    <FormPage
+      title={t("reminder.title")}
+      form={form}
+      onSave={handleSave}
+      errorMessage={failureMessage}
+    >
+      <WeeklyTimeFields />
+      <SchedulePreview schedule={schedule} />
+      <Controller
+        control={form.control}
+        name="enabled"
+        render={({ field }) => (
+          <SwitchRow
+            label={t("notification.title")}
+            value={field.value}
+            onChange={field.onChange}
           />
-        }
-      >
-        <WeeklyTimeFields />
-        <SchedulePreview schedule={schedule} />
-        <Controller
-          control={form.control}
-          name="enabled"
-          render={({ field }) => (
-            <SwitchRow
-              label={t("notification.title")}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <DeliveryStatus />
-      </Page>
-    </FormProvider>
+        )}
+      />
+      <DeliveryStatus />
+    </FormPage>
   );
 };

@@ -13,6 +13,7 @@ export const useDeleteAllData = (): (() => Promise<void>) => {
     showDialog({
       title: t(`deleteAll.${step}.title`),
       message: t(`deleteAll.${step}.message`),
+      isDelayed: step === "second",
       actions: [
         {
           label: t(`deleteAll.${step}.action`),

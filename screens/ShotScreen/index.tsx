@@ -1,15 +1,12 @@
 import type { RouteProp } from "@react-navigation/native";
-import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
+import { DeleteEntryButton } from "../../components/forms/DeleteEntryButton";
 import { DoseField } from "../../components/forms/DoseField";
 import { NoteField } from "../../components/forms/NoteField";
-import { SaveFooter } from "../../components/forms/SaveFooter";
 import { LastShotText } from "../../components/LastShotText";
-import { Page } from "../../components/pages/Page";
+import { FormPage } from "../../components/pages/FormPage";
 import type { ShotValues } from "../../domain/forms/shotForm";
 import { getMedicineName } from "../../domain/medicine";
-import { useDeleteEntry } from "../../hooks/useDeleteEntry";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useFormScreen } from "../../hooks/useFormScreen";
 import { useActiveMedicine } from "../../hooks/useRoutine";
@@ -38,10 +35,8 @@ export const ShotScreen = ({ route }: Props) => {
   );
   const saveShot = useEntryStore((state) => state.saveShot);
   const askQuestions = useShotQuestions(original);
-  const deleteEntry = useDeleteEntry();
   const form = useShotForm(original);
-  const { isDirty, errors } = form.formState;
-  const { submit, failureMessage } = useFormScreen(isDirty);
+  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const handleSave = (values: ShotValues): Promise<void> =>
     submit(async () => {
@@ -51,47 +46,31 @@ export const ShotScreen = ({ route }: Props) => {
       return { message: t(original ? "form.saved" : "shot.logged") };
     });
 
-  const footer = (
-    <SaveFooter
-      onSave={form.handleSubmit(handleSave)}
-      isDisabled={Object.keys(errors).length > 0}
-      failureMessage={failureMessage}
-    />
-  );
-
   return (
-    <FormProvider {...form}>
-      <Page
-        title={t(original ? "shot.edit" : "shot.log")}
-        footer={footer}
-        isModal
-      >
-        {!original && <LastShotText />}
-        <DateTimeField />
-        {original && <EarlyShotSwitch original={original} />}
-        <DoseField
-          label={t("shot.doseOf", { name: isolateUserText(medicineName) })}
+    <FormPage
+      title={t(original ? "shot.edit" : "shot.log")}
+      isModal
+      form={form}
+      onSave={handleSave}
+      errorMessage={failureMessage}
+    >
+      {!original && <LastShotText />}
+      <DateTimeField />
+      {original && <EarlyShotSwitch original={original} />}
+      <DoseField
+        label={t("shot.doseOf", { name: isolateUserText(medicineName) })}
+      />
+      {!original && medicine && (
+        <PrescribedDoseSwitch prescribedDose={medicine} />
+      )}
+      <SiteField original={original} />
+      <NoteField label={t("form.note")} />
+      {original && (
+        <DeleteEntryButton
+          entry={{ kind: "injection", record: original }}
+          submit={submit}
         />
-        {!original && medicine && (
-          <PrescribedDoseSwitch prescribedDose={medicine} />
-        )}
-        <SiteField original={original} />
-        <NoteField label={t("form.note")} />
-        {original && (
-          <Button
-            label={t("shot.delete")}
-            icon="delete"
-            variant="danger"
-            size="medium"
-            onPress={() =>
-              submit(
-                () => deleteEntry({ kind: "injection", record: original }),
-                t("entry.deleteFailed"),
-              )
-            }
-          />
-        )}
-      </Page>
-    </FormProvider>
+      )}
+    </FormPage>
   );
 };

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { FormProvider, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
-import { SaveFooter } from "../../components/forms/SaveFooter";
 import { SitesField } from "../../components/forms/SitesField";
-import { Page } from "../../components/pages/Page";
+import { FormPage } from "../../components/pages/FormPage";
 import { sitesForm, type SitesValues } from "../../domain/forms/routineForms";
 import { useFieldError } from "../../hooks/useFieldError";
 import { useFormScreen } from "../../hooks/useFormScreen";
@@ -30,20 +29,14 @@ export const SitesScreen = () => {
     });
 
   return (
-    <FormProvider {...form}>
-      <Page
-        title={t("sites.title")}
-        footer={
-          <SaveFooter
-            onSave={form.handleSubmit(handleSave)}
-            isDisabled={sitesError !== null}
-            failureMessage={sitesError ?? failureMessage}
-          />
-        }
-      >
-        <AppText color="secondaryText">{t("sites.explanation")}</AppText>
-        <SitesField />
-      </Page>
-    </FormProvider>
+    <FormPage
+      title={t("sites.title")}
+      form={form}
+      onSave={handleSave}
+      errorMessage={sitesError ?? failureMessage}
+    >
+      <AppText color="secondaryText">{t("sites.explanation")}</AppText>
+      <SitesField />
+    </FormPage>
   );
 };

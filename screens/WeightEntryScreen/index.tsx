@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { RouteProp } from "@react-navigation/native";
-import { FormProvider, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
+import { DeleteEntryButton } from "../../components/forms/DeleteEntryButton";
 import { NoteField } from "../../components/forms/NoteField";
-import { SaveFooter } from "../../components/forms/SaveFooter";
-import { Page } from "../../components/pages/Page";
+import { FormPage } from "../../components/pages/FormPage";
 import {
   createWeightForm,
   type WeightInput,
@@ -13,7 +12,6 @@ import {
 } from "../../domain/forms/weightForm";
 import { roundWeight } from "../../domain/weight";
 import { useToday } from "../../hooks/useCurrentTime";
-import { useDeleteEntry } from "../../hooks/useDeleteEntry";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useFormScreen } from "../../hooks/useFormScreen";
 import {
@@ -37,7 +35,6 @@ export const WeightEntryScreen = ({ route }: Props) => {
     (state) => state.settings.decimalSeparator,
   );
   const saveWeight = useEntryStore((state) => state.saveWeight);
-  const deleteEntry = useDeleteEntry();
 
   const measurement = {
     text: entry ? formatDecimalInput(roundWeight(entry.valueKg, unit), 1) : "",
@@ -59,8 +56,7 @@ export const WeightEntryScreen = ({ route }: Props) => {
       note: entry?.note ?? "",
     },
   });
-  const { isDirty, errors } = form.formState;
-  const { submit, failureMessage } = useFormScreen(isDirty);
+  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const handleSave = (values: WeightValues): Promise<void> =>
     submit(async () => {
@@ -68,38 +64,22 @@ export const WeightEntryScreen = ({ route }: Props) => {
       return { message: t(entry ? "form.saved" : "weight.added") };
     });
 
-  const footer = (
-    <SaveFooter
-      onSave={form.handleSubmit(handleSave)}
-      isDisabled={Object.keys(errors).length > 0}
-      failureMessage={failureMessage}
-    />
-  );
-
   return (
-    <FormProvider {...form}>
-      <Page
-        title={t(entry ? "weight.edit" : "weight.add")}
-        footer={footer}
-        isModal
-      >
-        <WeightFields autoFocus={entry === null} />
-        <NoteField label={t("form.note")} />
-        {entry && (
-          <Button
-            label={t("weight.delete")}
-            icon="delete"
-            variant="danger"
-            size="medium"
-            onPress={() =>
-              submit(
-                () => deleteEntry({ kind: "weight", record: entry }),
-                t("entry.deleteFailed"),
-              )
-            }
-          />
-        )}
-      </Page>
-    </FormProvider>
+    <FormPage
+      title={t(entry ? "weight.edit" : "weight.add")}
+      isModal
+      form={form}
+      onSave={handleSave}
+      errorMessage={failureMessage}
+    >
+      <WeightFields autoFocus={entry === null} />
+      <NoteField label={t("form.note")} />
+      {entry && (
+        <DeleteEntryButton
+          entry={{ kind: "weight", record: entry }}
+          submit={submit}
+        />
+      )}
+    </FormPage>
   );
 };

@@ -135,13 +135,18 @@ test("the channel exists before the prompt on Android only", async () => {
   expect(channelCountAtPrompt).toBe(isAndroid ? 1 : 0);
 });
 
-test.each([
-  ["cancelAll", "cancelAllScheduledNotificationsAsync"],
-  ["dismissDelivered", "dismissAllNotificationsAsync"],
-])("%s calls %s", async (methodName, libraryFunctionName) => {
-  await createScheduler()[methodName]();
+test("cancelAll cancels the scheduled notifications", async () => {
+  await createScheduler().cancelAll();
 
-  expect(Notifications[libraryFunctionName]).toHaveBeenCalledTimes(1);
+  expect(
+    Notifications.cancelAllScheduledNotificationsAsync,
+  ).toHaveBeenCalledTimes(1);
+});
+
+test("dismissDelivered dismisses the delivered notifications", async () => {
+  await createScheduler().dismissDelivered();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("a reminder is shown while the app is in the foreground", async () => {

@@ -65,6 +65,12 @@ test.each([
     "monthly",
   ],
   [
+    "a report without its grace period keeps the cached grace end",
+    createCache("monthly", NEXT_MONTH),
+    [createPurchase("monthly", LAST_MONTH)],
+    "monthly",
+  ],
+  [
     "a refund clears the cache",
     createCache("lifetime"),
     [createPurchase("lifetime", null, true)],

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createDoseField } from "../../domain/forms/fields";
 import { createWeightForm } from "../../domain/forms/weightForm";
 import {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { countDaysBetween, getIsoWeekday } from "../../domain/calendar";
 import { computeNextShot } from "../../domain/schedule";
 import {

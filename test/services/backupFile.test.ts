@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readUserData } from "../../database/userData";
 import { createFixture } from "../../dev/fixtures/fixtures";
 import { parseBackup, serializeBackup } from "../../services/backup/backupFile";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { SITE_CODES } from "../../constants/sites";
 import { DAY_MS } from "../../constants/units";
 import { createFixture } from "../../dev/fixtures/fixtures";

@@ -17,7 +17,7 @@ export const DEVICE_SETTINGS = {
   fontScale: 1,
 };
 
-export const createPreferencesFixture = (overrides = {}) => ({
+const createPreferencesFixture = (overrides = {}) => ({
   numerals: "system",
   language: "system",
   appearance: "system",

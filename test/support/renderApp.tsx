@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../../App";
+import { DURATION } from "../../theme/metrics";
 import { removeIsolates } from "../../utils/numberFormat";
 import { createTestServices } from "./testServices";
 
@@ -106,6 +107,12 @@ export const completeOnboarding = async () => {
   await press("Allow notifications");
   await press("Continue");
   await press("Finish");
+};
+
+/** The second confirmation of Delete all data is disabled for a moment. */
+export const confirmDeleteEverything = async () => {
+  await act(() => jest.advanceTimersByTimeAsync(DURATION.long));
+  await press("Delete everything");
 };
 
 export const addWeight = async (text) => {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDays } from "../../domain/calendar";
 import { computeValueAxis } from "../../utils/chartAxes";
 import { computeChartLayout } from "../../utils/chartLayout";

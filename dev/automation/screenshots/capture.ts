@@ -4,7 +4,7 @@ import { type Preview, test } from "../preview";
 const ANIMATION_MS = 900;
 const MAX_PAGE_COUNT = 5;
 
-export type Capture = (name: string) => Promise<void>;
+type Capture = (name: string) => Promise<void>;
 
 export const getOutputPath = (fileName: string): string =>
   path.join(
