@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Toast } from "../store/toastStore";
 import { useOverlay } from "./useOverlay";
@@ -20,9 +20,13 @@ export const useFormScreen = (isDirty: boolean): FormScreen => {
   const navigation = useNavigation();
   const { showDialog } = useOverlay();
   const showToast = useToastStore((state) => state.showToast);
+  const hideToast = useToastStore((state) => state.hideToast);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // It stays "finished" while the screen animates away, so that a late second tap does nothing.
   const phase = useRef<"editing" | "submitting" | "finished">("editing");
+
+  // A toast about the previous entry would read as the result of this form.
+  useEffect(hideToast, [hideToast]);
 
   const confirmDiscard = (): Promise<boolean | null> =>
     showDialog({

@@ -40,7 +40,14 @@ export const SIZE = {
   weekdayChip: 51,
   wheelColumn: 68,
   sparkline: { width: 116, height: 48 },
-  diagramHeight: { compact: 136, card: 176, picker: 232, large: 300 },
+  diagramCardWidth: 120,
+  diagramHeight: {
+    compact: 136,
+    card: 192,
+    narrowPicker: 176,
+    picker: 232,
+    large: 300,
+  },
   /** Base widths, which grow with the text size. A row wraps when its items do not fit. */
   minWidth: { amount: 96, unitControl: 168 },
 } as const;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
@@ -21,6 +21,7 @@ type Props = {
 
 export const WHEEL_ROW_HEIGHT = SIZE.touchTarget;
 const WHEEL_VISIBLE_ROW_COUNT = 5;
+const CENTER_ROW_OFFSET = (WHEEL_VISIBLE_ROW_COUNT - 1) / 2;
 
 /** Rows drawn on each side of the selection. It also limits how far a fling travels. */
 const ROW_RADIUS = 6;
@@ -64,7 +65,7 @@ export const WheelColumn = ({
   }, [isDragging, scrollRow, selectedRow]);
 
   const pan = Gesture.Pan()
-    .withTestId(`wheel-${label}`)
+    .withTestId(`wheel-pan-${label}`)
     .runOnJS(true)
     .activeOffsetY([-SPACING.xs, SPACING.xs])
     .onStart(() => setDragging(true))
@@ -85,6 +86,15 @@ export const WheelColumn = ({
       setDragging(false);
     });
 
+  const tap = Gesture.Tap()
+    .withTestId(`wheel-tap-${label}`)
+    .runOnJS(true)
+    .onEnd(({ y }) =>
+      selectRow(
+        selectedRow + Math.floor(y / WHEEL_ROW_HEIGHT) - CENTER_ROW_OFFSET,
+      ),
+    );
+
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -scrollRow.get() * WHEEL_ROW_HEIGHT }],
   }));
@@ -95,7 +105,7 @@ export const WheelColumn = ({
   ).filter((row) => limitRow(row) === row);
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
         accessible
         accessibilityRole="adjustable"
@@ -107,23 +117,14 @@ export const WheelColumn = ({
         }
         style={styles.column}
       >
-        {rows.map((row) => (
-          <Animated.View
-            key={row}
-            aria-hidden
-            style={[
-              styles.row,
-              {
-                top:
-                  (row + (WHEEL_VISIBLE_ROW_COUNT - 1) / 2) * WHEEL_ROW_HEIGHT,
-              },
-              scrollStyle,
-            ]}
-          >
-            <Pressable
-              tabIndex={-1}
-              onPress={() => selectRow(row)}
-              style={styles.item}
+        <Animated.View aria-hidden style={[styles.rows, scrollStyle]}>
+          {rows.map((row) => (
+            <View
+              key={row}
+              style={[
+                styles.row,
+                { top: (row + CENTER_ROW_OFFSET) * WHEEL_ROW_HEIGHT },
+              ]}
             >
               <AppText
                 variant={row === selectedRow ? "value" : "gridValue"}
@@ -132,9 +133,9 @@ export const WheelColumn = ({
               >
                 {itemLabels[toIndex(row)]}
               </AppText>
-            </Pressable>
-          </Animated.View>
-        ))}
+            </View>
+          ))}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -147,6 +148,11 @@ const buildStyles = ({ isLargeText }: Theme) =>
       height: WHEEL_VISIBLE_ROW_COUNT * WHEEL_ROW_HEIGHT,
       overflow: "hidden",
     },
-    row: { position: "absolute", width: "100%", height: WHEEL_ROW_HEIGHT },
-    item: { flex: 1, justifyContent: "center" },
+    rows: { flex: 1 },
+    row: {
+      position: "absolute",
+      width: "100%",
+      height: WHEEL_ROW_HEIGHT,
+      justifyContent: "center",
+    },
   });

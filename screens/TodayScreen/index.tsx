@@ -84,7 +84,7 @@ export const TodayScreen = () => {
         <NextShotCard nextShot={nextShot} isLoggedToday={isLoggedToday} />
         {hasReminderNotice && <ReminderNotice />}
         {isLargeText && <LastShotText isCentered />}
-        <NextSiteCard isCompact={isLoggedToday || hasReminderNotice} />
+        <NextSiteCard />
         <WeightCard />
       </TabScrollView>
     </TabPage>

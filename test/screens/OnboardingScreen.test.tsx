@@ -1,5 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import {
   adjustControl,
   completeOnboarding,
   getControl,
@@ -7,6 +11,7 @@ import {
   press,
   relaunchApp,
   renderApp,
+  runAndSettle,
   typeText,
 } from "../support/renderApp";
 
@@ -105,6 +110,34 @@ test("the time can be set by screen reader on a 12-hour clock", async () => {
   expect(
     screen.getByText("First reminder: Mon 11 Jan, 9:59 PM"),
   ).toBeOnTheScreen();
+});
+
+test("a tap two rows below the selected hour selects that hour", async () => {
+  await renderFreshInstall();
+  await completeMedicineStep();
+  await runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId("wheel-tap-Hour"), [{ y: 200 }]),
+  );
+
+  expect(getControl("Hour", "adjustable")).toHaveAccessibilityValue({
+    text: "10",
+  });
+});
+
+test("dragging the minutes down by two rows wraps around to 58", async () => {
+  await renderFreshInstall();
+  await completeMedicineStep();
+  await runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId("wheel-pan-Minute"), [
+      { translationY: 0 },
+      { translationY: 0 },
+      { translationY: 88, velocityY: 0 },
+    ]),
+  );
+
+  expect(getControl("Minute", "adjustable")).toHaveAccessibilityValue({
+    text: "58",
+  });
 });
 
 test("Finish is disabled with fewer than two sites", async () => {

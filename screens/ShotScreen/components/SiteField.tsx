@@ -53,7 +53,7 @@ export const SiteField = ({ original }: Props) => {
     <Field label={t("shot.site")}>
       <View style={styles.row}>
         <BodyDiagram
-          height={SIZE.diagramHeight[isNarrow ? "card" : "picker"]}
+          height={SIZE.diagramHeight[isNarrow ? "narrowPicker" : "picker"]}
           siteCodes={siteCodes}
           selectedCode={value}
           lastCode={original ? undefined : latestInjections[0]?.siteCode}

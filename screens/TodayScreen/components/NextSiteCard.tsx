@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BodyDiagram } from "../../../components/BodyDiagram";
 import { getRecordedDateTime } from "../../../domain/timeZone";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -12,18 +13,16 @@ import { useEntryStore } from "../../../hooks/useStores";
 import { SIZE } from "../../../theme/metrics";
 import { SummaryCard } from "./SummaryCard";
 
-type Props = {
-  /** Makes room for a notice above the card. */
-  isCompact: boolean;
-};
-
-export const NextSiteCard = ({ isCompact }: Props) => {
+export const NextSiteCard = () => {
   const { t } = useTranslation();
   const { formatElapsed } = useFormatters();
   const siteCodes = useEnabledSiteCodes();
   const nextSite = useNextSite();
   const lastInjection = useLastInjection();
   const siteUsage = useEntryStore((state) => state.siteUsage);
+  const [diagramHeight, setDiagramHeight] = useState<number>(
+    SIZE.diagramHeight.card,
+  );
   if (nextSite === null) return null;
 
   const lastUse = siteUsage[nextSite];
@@ -40,14 +39,34 @@ export const NextSiteCard = ({ isCompact }: Props) => {
       detail={detail}
       style={styles.card}
     >
-      <BodyDiagram
-        height={SIZE.diagramHeight[isCompact ? "compact" : "card"]}
-        siteCodes={siteCodes}
-        selectedCode={nextSite}
-        lastCode={lastInjection?.siteCode}
-      />
+      {/* The diagram takes the height that the other cards leave. */}
+      <View
+        style={styles.diagramArea}
+        onLayout={(event) =>
+          setDiagramHeight(
+            Math.min(event.nativeEvent.layout.height, SIZE.diagramHeight.card),
+          )
+        }
+      >
+        <View style={[StyleSheet.absoluteFill, styles.diagram]}>
+          <BodyDiagram
+            height={diagramHeight}
+            siteCodes={siteCodes}
+            selectedCode={nextSite}
+            lastCode={lastInjection?.siteCode}
+          />
+        </View>
+      </View>
     </SummaryCard>
   );
 };
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  diagramArea: {
+    alignSelf: "stretch",
+    minWidth: SIZE.diagramCardWidth,
+    minHeight: SIZE.diagramHeight.compact,
+  },
+  diagram: { justifyContent: "center" },
+});
