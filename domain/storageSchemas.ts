@@ -40,9 +40,11 @@ const isSupportedDate = (text: string): boolean =>
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const calendarDate = z.string().date().refine(isSupportedDate);
+// RFC 3339 allows a space in place of the "T".
 const timestamp = z
   .string()
-  .datetime({ offset: true })
+  .transform((text) => text.replace(" ", "T"))
+  .pipe(z.string().datetime({ offset: true }))
   .refine((text) => isSupportedDate(text) && !Number.isNaN(Date.parse(text)))
   .transform((text) => toTimestamp(Date.parse(text)));
 

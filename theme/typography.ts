@@ -19,9 +19,14 @@ const VARIANTS = {
   labelStrong: { fontSize: 14, fontWeight: "600", lineHeight: 20, maxScale: 2 },
   label: { fontSize: 14, fontWeight: "400", lineHeight: 20, maxScale: 2 },
   caption: { fontSize: 12, fontWeight: "400", lineHeight: 17, maxScale: 2 },
-  // For seven-column grids, the tab bar and drawings, where the width is fixed.
+  // For fixed headers, seven-column grids, the tab bar and drawings, whose space cannot grow.
+  pageTitle: {
+    fontSize: 24,
+    fontWeight: "700",
+    lineHeight: 31,
+    maxScale: 1.15,
+  },
   gridValue: { fontSize: 16, fontWeight: "600", lineHeight: 22, maxScale: 1.4 },
-  chip: { fontSize: 14, fontWeight: "600", lineHeight: 20, maxScale: 1.1 },
   gridLabel: {
     fontSize: 12,
     fontWeight: "500",

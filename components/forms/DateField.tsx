@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useFormatters } from "../../hooks/useFormatters";
 import type { CalendarDate } from "../../types/time";
 import { DatePicker } from "../pickers/DatePicker";
 import { PickerButton } from "../pickers/PickerButton";
@@ -8,12 +7,18 @@ import { Field } from "./Field";
 type Props = {
   label: string;
   value: CalendarDate;
+  formatValue: (date: CalendarDate) => string;
   onChange: (date: CalendarDate) => void;
   errorMessage?: string | null;
 };
 
-export const DateField = ({ label, value, onChange, errorMessage }: Props) => {
-  const { formatRecentDate } = useFormatters();
+export const DateField = ({
+  label,
+  value,
+  formatValue,
+  onChange,
+  errorMessage,
+}: Props) => {
   const [isExpanded, setExpanded] = useState(false);
 
   const handleChange = (date: CalendarDate): void => {
@@ -26,7 +31,7 @@ export const DateField = ({ label, value, onChange, errorMessage }: Props) => {
       <PickerButton
         label={label}
         icon="calendar"
-        value={formatRecentDate(value)}
+        value={formatValue(value)}
         isExpanded={isExpanded}
         onPress={() => setExpanded(!isExpanded)}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { listWeekdays } from "../../domain/calendar";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useDeviceStore } from "../../hooks/useStores";
-import { useTheme, useThemedStyles } from "../../hooks/useTheme";
+import { useThemedStyles } from "../../hooks/useTheme";
 import { RADIUS, SIZE, SPACING } from "../../theme/metrics";
 import type { Theme } from "../../theme/theme";
 import type { WeeklyTime } from "../../types/records";
@@ -16,7 +16,6 @@ import { Touchable } from "../Touchable";
 export const WeeklyTimeFields = () => {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
-  const { isLargeText } = useTheme();
   const firstWeekday = useDeviceStore((state) => state.settings.firstWeekday);
   const { field: weekdayField } = useController<WeeklyTime, "weekday">({
     name: "weekday",
@@ -46,7 +45,7 @@ export const WeeklyTimeFields = () => {
             >
               <View style={[styles.chip, isSelected && styles.selected]}>
                 <AppText
-                  variant={isLargeText ? "labelStrong" : "chip"}
+                  variant="labelStrong"
                   color={isSelected ? "onAccent" : "text"}
                   isCentered
                 >
@@ -62,20 +61,21 @@ export const WeeklyTimeFields = () => {
   );
 };
 
-const buildStyles = ({ colors, isLargeText }: Theme) =>
-  StyleSheet.create({
+const buildStyles = ({ colors, textScale, isLargeText }: Theme) => {
+  const isOneRow = textScale <= 1;
+  return StyleSheet.create({
     // The negative margin gives seven 44 pt targets on a 320 pt screen.
     weekdays: {
       flexDirection: "row",
       flexWrap: "wrap",
       justifyContent: "center",
-      marginHorizontal: isLargeText ? 0 : -SPACING.lg,
+      marginHorizontal: isOneRow ? -SPACING.lg : 0,
     },
     target: {
       padding: SPACING.xxs,
-      ...(isLargeText
-        ? { width: "33%" }
-        : { flex: 1, maxWidth: SIZE.weekdayChip }),
+      ...(isOneRow
+        ? { flex: 1, maxWidth: SIZE.weekdayChip }
+        : { width: isLargeText ? "33%" : "25%" }),
     },
     chip: {
       minHeight: SIZE.field,
@@ -85,3 +85,4 @@ const buildStyles = ({ colors, isLargeText }: Theme) =>
     },
     selected: { backgroundColor: colors.accent },
   });
+};

@@ -20,7 +20,11 @@ export const PageHeader = ({ title, isModal }: Props) => {
           onPress={navigation.goBack}
         />
       )}
-      <AppText accessibilityRole="header" variant="value" style={styles.title}>
+      <AppText
+        accessibilityRole="header"
+        variant="pageTitle"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {isModal && (

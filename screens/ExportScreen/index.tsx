@@ -107,11 +107,13 @@ export const ExportScreen = () => {
       {period === "custom" && (
         <>
           <DateField
+            formatValue={formatFullDate}
             label={t("export.from")}
             value={range.startDate}
             onChange={(startDate) => setCustomRange({ ...range, startDate })}
           />
           <DateField
+            formatValue={formatFullDate}
             label={t("export.to")}
             value={range.endDate}
             onChange={(endDate) => setCustomRange({ ...range, endDate })}

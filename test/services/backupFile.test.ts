@@ -44,6 +44,10 @@ test.each([
     SAMPLE.replace("2026-12-23T04:05:00.000Z", "2026-12-23T08:05:00+04:00"),
   ],
   [
+    "with a space between date and time",
+    SAMPLE.replace("2026-12-23T", "2026-12-23 "),
+  ],
+  [
     "without its null keys",
     JSON.stringify(JSON.parse(SAMPLE), (_key, value) => value ?? undefined),
   ],

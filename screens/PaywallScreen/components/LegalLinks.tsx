@@ -9,9 +9,10 @@ import { SPACING } from "../../../theme/metrics";
 type Props = {
   /** `null` where there is no store, which also hides the store's terms. */
   onRestore: (() => void) | null;
+  isBusy: boolean;
 };
 
-export const LegalLinks = ({ onRestore }: Props) => {
+export const LegalLinks = ({ onRestore, isBusy }: Props) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openLink = useOpenLink();
@@ -24,6 +25,7 @@ export const LegalLinks = ({ onRestore }: Props) => {
             label={t("plus.restore")}
             variant="text"
             size="small"
+            isBusy={isBusy}
             onPress={onRestore}
           />
           <Button

@@ -55,6 +55,8 @@ export const OffersPage = () => {
   const terms = offer && <OfferTerms offer={offer} />;
   const links = (
     <LegalLinks
+      // With an offer, the purchase button shows the busy state.
+      isBusy={isRunning && !offer}
       onRestore={isStoreUnavailable ? null : () => callStore(restorePurchases)}
     />
   );

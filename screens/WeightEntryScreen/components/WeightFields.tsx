@@ -5,11 +5,13 @@ import { DateField } from "../../../components/forms/DateField";
 import { WEIGHT_UNITS } from "../../../constants/units";
 import type { WeightInput } from "../../../domain/forms/weightForm";
 import { useFieldError } from "../../../hooks/useFieldError";
+import { useFormatters } from "../../../hooks/useFormatters";
 
 type Props = { autoFocus: boolean };
 
 export const WeightFields = ({ autoFocus }: Props) => {
   const { t } = useTranslation();
+  const { formatRecentDate } = useFormatters();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -35,6 +37,7 @@ export const WeightFields = ({ autoFocus }: Props) => {
         autoFocus={autoFocus}
       />
       <DateField
+        formatValue={formatRecentDate}
         label={t("date.date")}
         value={dateField.value}
         onChange={dateField.onChange}
