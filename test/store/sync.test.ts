@@ -123,6 +123,18 @@ describe("the reminder", () => {
     expect(reminders.pendingReminders).toEqual([]);
   });
 
+  test("is not touched by a second sync while the first is still scheduling", async () => {
+    const stores = await startStores();
+    const schedule = jest
+      .spyOn(stores.reminders, "schedule")
+      .mockImplementation(() => new Promise(() => {}));
+
+    await enterForeground(stores);
+    await enterForeground(stores);
+
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
   test("ends in the last stored state when a slow sync overlaps a later one", async () => {
     const stores = await startStores();
     const schedule = stores.reminders.schedule.bind(stores.reminders);
