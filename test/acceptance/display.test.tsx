@@ -1,9 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { removeIsolates } from "../../utils/numberFormat";
-import {
-  createInjectionFixture,
-  createWeightFixture,
-} from "../support/fixtures";
+import { DESCENDING_WEIGHTS, LAST_WEDNESDAY_SHOT } from "../support/fixtures";
 import {
   chooseOption,
   listTexts,
@@ -13,15 +10,8 @@ import {
   renderApp,
 } from "../support/renderApp";
 
-const WEIGHTS = [
-  createWeightFixture("2026-12-28", 90),
-  createWeightFixture("2027-01-04", 89.5),
-  createWeightFixture("2027-01-11", 89),
-];
-const LAST_WEDNESDAY_SHOT = createInjectionFixture("2027-01-06T08:04Z");
-
 describe("6. weights of 90, 89.5 and 89 kg", () => {
-  beforeEach(() => renderApp({ data: { weights: WEIGHTS } }));
+  beforeEach(() => renderApp({ data: { weights: DESCENDING_WEIGHTS } }));
 
   test("the chart shows three descending points", async () => {
     await openWeightTab();
@@ -47,7 +37,7 @@ describe("7. Arabic-Indic numerals", () => {
   beforeEach(async () => {
     app = await renderApp({
       plan: "lifetime",
-      data: { injections: [LAST_WEDNESDAY_SHOT], weights: WEIGHTS },
+      data: { injections: [LAST_WEDNESDAY_SHOT], weights: DESCENDING_WEIGHTS },
     });
     await chooseOption("Numerals", "Arabic-Indic");
   });

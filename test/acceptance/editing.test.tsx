@@ -1,8 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import {
-  createInjectionFixture,
-  createWeightFixture,
-} from "../support/fixtures";
+import { DESCENDING_WEIGHTS, LAST_WEDNESDAY_SHOT } from "../support/fixtures";
 import {
   confirmDeleteEverything,
   openSetting,
@@ -10,13 +7,6 @@ import {
   press,
   renderApp,
 } from "../support/renderApp";
-
-const WEIGHTS = [
-  createWeightFixture("2026-12-28", 90),
-  createWeightFixture("2027-01-04", 89.5),
-  createWeightFixture("2027-01-11", 89),
-];
-const LAST_WEDNESDAY_SHOT = createInjectionFixture("2027-01-06T08:04Z");
 
 test("10. editing a shot's site recomputes the next site", async () => {
   await renderApp({ data: { injections: [LAST_WEDNESDAY_SHOT] } });
@@ -35,7 +25,7 @@ describe("11. Delete all data", () => {
   let app;
   beforeEach(async () => {
     app = await renderApp({
-      data: { injections: [LAST_WEDNESDAY_SHOT], weights: WEIGHTS },
+      data: { injections: [LAST_WEDNESDAY_SHOT], weights: DESCENDING_WEIGHTS },
     });
     await openSetting("Delete all data");
     await press("Continue");

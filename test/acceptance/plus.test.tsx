@@ -1,5 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { createInjectionFixture } from "../support/fixtures";
+import {
+  createInjectionFixture,
+  LAST_WEDNESDAY_SHOT,
+} from "../support/fixtures";
 import {
   listTexts,
   openTab,
@@ -8,7 +11,6 @@ import {
   renderApp,
 } from "../support/renderApp";
 
-const LAST_WEDNESDAY_SHOT = createInjectionFixture("2027-01-06T08:04Z");
 const TWENTY_WEEK_OLD_SHOT = createInjectionFixture("2026-08-26T08:00Z", {
   siteCode: "ARM_R",
 });

@@ -5,6 +5,7 @@ import {
   adjustControl,
   getControl,
   getField,
+  listInjections,
   openTab,
   press,
   renderApp,
@@ -24,8 +25,6 @@ const openEditForm = async (injection, data) => {
   await press("Left abdomen");
   return app;
 };
-
-const listInjections = (app) => app.connection.dumpUserTables().injections;
 
 test("editing the note keeps the instant and its offset, without a same-day question", async () => {
   const app = await openEditForm(DUBAI_SHOT);

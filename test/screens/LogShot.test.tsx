@@ -5,22 +5,15 @@ import {
   advanceClockTo,
   getControl,
   getField,
+  listInjections,
+  openLogShot,
   press,
   relaunchApp,
-  renderApp,
   runAndSettle,
   typeText,
 } from "../support/renderApp";
 
 const DOSE_LABEL = "Prescribed dose of Tirzepatide";
-
-const openLogShot = async (options) => {
-  const app = await renderApp({ now: "2027-01-13T08:04:30Z", ...options });
-  await press("Log shot");
-  return app;
-};
-
-const listInjections = (app) => app.connection.dumpUserTables().injections;
 
 test("Save stores the prefilled time, dose and site", async () => {
   const app = await openLogShot({ settings: { timeZone: "Asia/Dubai" } });

@@ -3,22 +3,15 @@ import { createInjectionFixture } from "../support/fixtures";
 import {
   getControl,
   getField,
+  listInjections,
+  openLogShot,
   press,
   queryControl,
-  renderApp,
   typeText,
 } from "../support/renderApp";
 
 const DOSE_LABEL = "Prescribed dose of Tirzepatide";
 const DOSE_SWITCH = "Save as my prescribed dose";
-
-const openLogShot = async (options) => {
-  const app = await renderApp({ now: "2027-01-13T08:04:30Z", ...options });
-  await press("Log shot");
-  return app;
-};
-
-const listInjections = (app) => app.connection.dumpUserTables().injections;
 
 test.each([
   ["Save anyway", 2],

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { createInjectionFixture } from "../support/fixtures";
+import { LAST_WEDNESDAY_SHOT } from "../support/fixtures";
 import {
   chooseOption,
   completeOnboarding,
   confirmDeleteEverything,
   getControl,
   getField,
+  listInjections,
   listTexts,
   openSetting,
   openTab,
@@ -15,16 +16,6 @@ import {
   runAndSettle,
   typeText,
 } from "../support/renderApp";
-
-const renderWithShot = () =>
-  renderApp({
-    data: { injections: [createInjectionFixture("2027-01-06T08:04Z")] },
-  });
-
-const listShotMedicines = (app) =>
-  app.connection.selectRows(
-    "SELECT name, active, injections.doseAmount FROM injections JOIN medicines ON medicines.id = medicineId",
-  );
 
 describe("Display", () => {
   test("digits typed into a field follow the numeral setting", async () => {
@@ -101,7 +92,7 @@ test("About states the version and the three disclaimers", async () => {
 describe("Delete all data", () => {
   let app;
   beforeEach(async () => {
-    app = await renderWithShot();
+    app = await renderApp({ data: { injections: [LAST_WEDNESDAY_SHOT] } });
     await openSetting("Delete all data");
   });
 
@@ -115,14 +106,14 @@ describe("Delete all data", () => {
     await press("Continue");
     await press("Delete everything");
 
-    expect(listShotMedicines(app)).toHaveLength(1);
+    expect(listInjections(app)).toHaveLength(1);
   });
 
   test("deletes nothing if the second confirmation is cancelled", async () => {
     await press("Continue");
     await press("Cancel");
 
-    expect(listShotMedicines(app)).toHaveLength(1);
+    expect(listInjections(app)).toHaveLength(1);
   });
 
   test.each([

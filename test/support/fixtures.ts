@@ -114,3 +114,11 @@ export const createLocalizationFixture = (preferences = {}, settings = {}) =>
       "2027-01-11",
     ),
   );
+
+export const DESCENDING_WEIGHTS = [
+  createWeightFixture("2026-12-28", 90),
+  createWeightFixture("2027-01-04", 89.5),
+  createWeightFixture("2027-01-11", 89),
+];
+
+export const LAST_WEDNESDAY_SHOT = createInjectionFixture("2027-01-06T08:04Z");

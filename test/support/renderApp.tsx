@@ -129,3 +129,12 @@ export const listTexts = (options) =>
   screen
     .queryAllByText(/./s, options)
     .map((element) => removeIsolates(getTextContent(element)));
+
+export const openLogShot = async (options) => {
+  const app = await renderApp({ now: "2027-01-13T08:04:30Z", ...options });
+  await press("Log shot");
+  return app;
+};
+
+export const listInjections = (app) =>
+  app.connection.dumpUserTables().injections;
