@@ -7,14 +7,14 @@ import { runMigrations } from "./migrations";
  * other back.
  */
 export class Database {
-  private readonly enqueue = createTaskQueue();
+  private readonly enqueueTask = createTaskQueue();
   private connection: SqlConnection | null = null;
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
   /** Opens and migrates the database. It can be called again after a failure. */
   open(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       this.connection ??= await this.openConnection();
       await this.connection.execAsync(
         "PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;",
@@ -24,12 +24,12 @@ export class Database {
   }
 
   read<Result>(task: SqlTask<Result>): Promise<Result> {
-    return this.enqueue(() => task(this.getConnection()));
+    return this.enqueueTask(() => task(this.getConnection()));
   }
 
   /** Runs `task` in a transaction, and resolves with its result after the commit. */
   write<Result>(task: SqlTask<Result>): Promise<Result> {
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       const connection = this.getConnection();
       let result!: Result;
       await connection.withTransactionAsync(async () => {
@@ -41,7 +41,7 @@ export class Database {
 
   /** Deleted text survives DELETE and VACUUM until the write-ahead log is truncated. */
   eraseDeletedContent(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       await this.getConnection().execAsync("VACUUM");
       await this.getConnection().execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
     });

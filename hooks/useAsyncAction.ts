@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 type AsyncAction = {
   /** Runs `task`, unless a task is already running. Never rejects. */
-  run: (task: () => Promise<unknown>) => Promise<void>;
+  runTask: (task: () => Promise<unknown>) => Promise<void>;
   isRunning: boolean;
   /** Whether the last task rejected. */
   hasFailed: boolean;
@@ -13,7 +13,7 @@ export const useAsyncAction = (): AsyncAction => {
   const isLocked = useRef(false);
   const [status, setStatus] = useState<"idle" | "running" | "failed">("idle");
 
-  const run: AsyncAction["run"] = async (task) => {
+  const runTask: AsyncAction["runTask"] = async (task) => {
     if (isLocked.current) return;
     isLocked.current = true;
     setStatus("running");
@@ -28,7 +28,7 @@ export const useAsyncAction = (): AsyncAction => {
   };
 
   return {
-    run,
+    runTask,
     isRunning: status === "running",
     hasFailed: status === "failed",
   };

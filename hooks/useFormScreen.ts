@@ -10,7 +10,7 @@ type FormTask = () => Promise<Toast | null>;
 
 export type FormScreen = {
   /** Runs `task`, then closes the screen. If `task` rejects, `failureMessage` is shown instead. */
-  submit: (task: FormTask, failureMessage?: string) => Promise<void>;
+  submitForm: (task: FormTask, failureMessage?: string) => Promise<void>;
   failureMessage: string | null;
 };
 
@@ -40,7 +40,7 @@ export const useFormScreen = (isDirty: boolean): FormScreen => {
       navigation.dispatch(data.action);
   });
 
-  const submit: FormScreen["submit"] = async (
+  const submitForm: FormScreen["submitForm"] = async (
     task,
     message = t("form.saveFailed"),
   ) => {
@@ -58,5 +58,5 @@ export const useFormScreen = (isDirty: boolean): FormScreen => {
     }
   };
 
-  return { submit, failureMessage };
+  return { submitForm, failureMessage };
 };

@@ -80,7 +80,7 @@ export const createDataStore = (
     preferenceStore.setState({ preferences });
   };
 
-  const commit = async (task: SqlTask<void>): Promise<void> =>
+  const commitChange = async (task: SqlTask<void>): Promise<void> =>
     applyState(
       await database.write(async (connection) => {
         await task(connection);
@@ -110,7 +110,7 @@ export const createDataStore = (
     },
 
     completeOnboarding: ({ weekday, time, siteCodes, ...medicineValues }) =>
-      commit(async (connection) => {
+      commitChange(async (connection) => {
         const { now, settings } = deviceStore.getState().refresh();
         const createdAt = toTimestamp(now);
         const medicine = createMedicine(
@@ -138,7 +138,7 @@ export const createDataStore = (
 
     // A backup can only come from an install that finished onboarding.
     restoreData: (data) =>
-      commit((connection) =>
+      commitChange((connection) =>
         replaceUserData(connection, {
           ...data,
           preferences: { ...data.preferences, onboardingDone: true },
@@ -147,7 +147,7 @@ export const createDataStore = (
 
     // The sync that follows the commit cancels the pending reminder and removes the widget file.
     deleteAllData: async () => {
-      await commit(deleteUserData);
+      await commitChange(deleteUserData);
       const results = await Promise.allSettled([
         reminders.dismissDelivered(),
         files.deleteTemporaryFiles(),

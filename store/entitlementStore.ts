@@ -10,7 +10,7 @@ import {
 } from "../services/billing/BillingService";
 import type { DeviceService } from "../services/device/DeviceService";
 import type { Entitlement, Offer, StorePurchase } from "../types/billing";
-import { TimeoutError, withTimeout } from "../utils/withTimeout";
+import { TimeoutError, applyTimeout } from "../utils/timeout";
 
 export type OfferResult =
   { offers: Offer[] } | { error: BillingErrorCode | "timeout" };
@@ -72,7 +72,7 @@ export const createEntitlementStore = ({
       loadOffers: async () => {
         try {
           return {
-            offers: await withTimeout(billing.getOffers(), OFFER_TIMEOUT_MS),
+            offers: await applyTimeout(billing.getOffers(), OFFER_TIMEOUT_MS),
           };
         } catch (error) {
           return {

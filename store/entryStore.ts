@@ -46,7 +46,9 @@ export const createEntryStore = ({
 }: Dependencies): StoreApi<EntryState> =>
   createStore<EntryState>((set, get) => {
     // The overview is read inside the transaction, so the screen always agrees with the database.
-    const commit = async <Result>(task: SqlTask<Result>): Promise<Result> => {
+    const commitChange = async <Result>(
+      task: SqlTask<Result>,
+    ): Promise<Result> => {
       const { result, overview } = await database.write(async (connection) => ({
         result: await task(connection),
         overview: await readEntryOverview(connection),
@@ -75,7 +77,7 @@ export const createEntryStore = ({
           createdAt: updatedAt,
         };
 
-        const medicines = await commit(async (connection) => {
+        const medicines = await commitChange(async (connection) => {
           await saveInjections(connection, [
             { ...identity, ...values, ...recordedTime, updatedAt },
           ]);
@@ -97,20 +99,20 @@ export const createEntryStore = ({
           id: device.createId(),
           createdAt: toTimestamp(device.getNow()),
         };
-        return commit((connection) =>
+        return commitChange((connection) =>
           saveWeights(connection, [{ ...identity, ...values }]),
         );
       },
 
       deleteEntry: ({ kind, record }) =>
-        commit((connection) =>
+        commitChange((connection) =>
           kind === "injection"
             ? deleteInjection(connection, record.id)
             : deleteWeight(connection, record.id),
         ),
 
       undoDelete: ({ kind, record }) =>
-        commit((connection) =>
+        commitChange((connection) =>
           kind === "injection"
             ? saveInjections(connection, [record])
             : saveWeights(connection, [record]),

@@ -50,7 +50,7 @@ export const createReminderStore = ({
   localizationStore,
 }: Dependencies): StoreApi<ReminderState> =>
   createStore<ReminderState>((set, get) => {
-    const enqueue = createTaskQueue();
+    const enqueueTask = createTaskQueue();
 
     /** Resolves with the notification ID, or `null` if no reminder should be pending. */
     const applySchedule = async (timezone: string): Promise<string | null> => {
@@ -112,7 +112,7 @@ export const createReminderStore = ({
     return {
       permission: null,
       hasSyncFailed: false,
-      syncReminder: () => enqueue(runSync),
+      syncReminder: () => enqueueTask(runSync),
       requestPermission: async () => {
         await Promise.allSettled([
           reminders.requestPermission(

@@ -34,7 +34,7 @@ export const createRoutineStore = ({
   device,
 }: Dependencies): StoreApi<RoutineState> =>
   createStore<RoutineState>((set, get) => {
-    const commit = async (task: SqlTask<void>): Promise<void> =>
+    const commitChange = async (task: SqlTask<void>): Promise<void> =>
       set(
         await database.write(async (connection) => {
           await task(connection);
@@ -48,7 +48,7 @@ export const createRoutineStore = ({
       sites: [],
 
       updateMedicine: (values) =>
-        commit((connection) =>
+        commitChange((connection) =>
           saveMedicines(connection, [
             {
               ...requireActiveMedicine(get().medicines),
@@ -59,7 +59,7 @@ export const createRoutineStore = ({
         ),
 
       replaceMedicine: (values) =>
-        commit(async (connection) => {
+        commitChange(async (connection) => {
           const medicine = createMedicine(
             values,
             device.createId(),
@@ -78,7 +78,7 @@ export const createRoutineStore = ({
         }),
 
       updateSchedule: ({ enabled, ...weeklyTime }) =>
-        commit(async (connection) => {
+        commitChange(async (connection) => {
           const injections = await getInjectionSummary(connection);
           const schedule = changeWeeklyTime(
             requireSchedule(get().schedule),
@@ -91,7 +91,7 @@ export const createRoutineStore = ({
         }),
 
       updateSites: (enabledCodes) =>
-        commit((connection) =>
+        commitChange((connection) =>
           saveSites(connection, createSites(enabledCodes)),
         ),
     };

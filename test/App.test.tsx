@@ -4,7 +4,7 @@ import { createInjectionFixture } from "./support/fixtures";
 import {
   launchApp,
   openTab,
-  press,
+  pressControl,
   renderApp,
   runAndSettle,
 } from "./support/renderApp";
@@ -37,7 +37,7 @@ describe("startup failures", () => {
     services.connection.shouldFail = () => true;
     await launchApp(services);
     services.connection.shouldFail = () => false;
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(getScreenTitle()).toBe("Today");
   });
@@ -70,10 +70,10 @@ test("a render error shows the error screen, and Retry returns to Today", async 
   app.device.getNow = () => {
     throw new Error("Injected failure");
   };
-  await press("Log shot");
+  await pressControl("Log shot");
   expect(getScreenTitle()).toBe("Something went wrong");
   app.device.getNow = getNow;
-  await press("Retry");
+  await pressControl("Retry");
 
   expect(getScreenTitle()).toBe("Today");
   consoleError.mockRestore();
@@ -103,7 +103,7 @@ describe("a tap on the reminder", () => {
 
   test("replaces a Log Shot form that was left open on an earlier day", async () => {
     const app = await renderApp();
-    await press("Log shot");
+    await pressControl("Log shot");
     jest.setSystemTime(Date.parse("2027-01-13T08:00Z"));
     await runAndSettle(() => app.reminders.tapReminder());
 

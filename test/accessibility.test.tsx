@@ -10,7 +10,7 @@ import {
   listTexts,
   openTab,
   openWeightTab,
-  press,
+  pressControl,
   queryControl,
   renderApp,
   typeText,
@@ -28,7 +28,7 @@ const inspectEveryScreen = async (language, inspect) => {
   const results = inspect();
   const pressAndInspect = async (...keys) => {
     for (const key of keys) {
-      await press(t(key));
+      await pressControl(t(key));
       results.push(...inspect());
     }
   };
@@ -100,8 +100,8 @@ test("every control has a name", async () => {
 
 test("every control on Log Shot is at least 44 pt in both directions", async () => {
   await renderApp();
-  await press("Log shot");
-  await press("Date");
+  await pressControl("Log shot");
+  await pressControl("Date");
   const sizes = screen
     .getAllByRole(CONTROL_ROLES)
     .map(({ props }) => StyleSheet.flatten(props.style));
@@ -121,7 +121,7 @@ test("text doubles at a 200% system text size", async () => {
 
 test("a field error is announced", async () => {
   await renderApp();
-  await press("Log shot");
+  await pressControl("Log shot");
   await typeText("Prescribed dose of Tirzepatide", "0");
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
@@ -131,8 +131,8 @@ test("a field error is announced", async () => {
 
 test("a toast is announced", async () => {
   await renderApp({ now: "2027-01-13T08:00Z" });
-  await press("Log shot");
-  await press("Save");
+  await pressControl("Log shot");
+  await pressControl("Save");
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Shot logged",
@@ -141,8 +141,8 @@ test("a toast is announced", async () => {
 
 test("a dialog hides the screen behind it from screen readers", async () => {
   await renderApp();
-  await press("Log shot");
-  await press("Save");
+  await pressControl("Log shot");
+  await pressControl("Save");
 
   expect(queryControl("Yes")).not.toBeNull();
   expect(queryControl("Save")).toBeNull();

@@ -6,10 +6,10 @@ import type { Toast } from "../../store/toastStore";
 import type { Entry } from "../../types/entries";
 import { Button } from "../Button";
 
-type Props = { entry: Entry; submit: FormScreen["submit"] };
+type Props = { entry: Entry; submitForm: FormScreen["submitForm"] };
 
 /** Asks, deletes the entry, and closes the form with a toast that offers Undo. */
-export const DeleteEntryButton = ({ entry, submit }: Props) => {
+export const DeleteEntryButton = ({ entry, submitForm }: Props) => {
   const { t } = useTranslation();
   const { showDialog } = useOverlay();
   const deleteEntry = useEntryStore((state) => state.deleteEntry);
@@ -48,7 +48,7 @@ export const DeleteEntryButton = ({ entry, submit }: Props) => {
       icon="delete"
       variant="danger"
       size="medium"
-      onPress={() => submit(confirmAndDelete, t("entry.deleteFailed"))}
+      onPress={() => submitForm(confirmAndDelete, t("entry.deleteFailed"))}
     />
   );
 };

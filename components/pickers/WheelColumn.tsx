@@ -27,7 +27,7 @@ const CENTER_ROW_OFFSET = (WHEEL_VISIBLE_ROW_COUNT - 1) / 2;
 const ROW_RADIUS = 6;
 const FLING_SECONDS = 0.12;
 
-const clamp = (value: number, min: number, max: number): number =>
+const clampValue = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 
 /** A wheel that works by drag, tap and screen reader. It loops if it has enough items to fill it. */
@@ -48,7 +48,7 @@ export const WheelColumn = ({
   const scrollRow = useSharedValue(selectedRow);
 
   const limitRow = (row: number): number =>
-    isLooping ? row : clamp(row, 0, itemCount - 1);
+    isLooping ? row : clampValue(row, 0, itemCount - 1);
   const toIndex = (row: number): number =>
     row - Math.floor(row / itemCount) * itemCount;
 
@@ -77,7 +77,7 @@ export const WheelColumn = ({
     .onEnd(({ velocityY }) => {
       selectRow(
         scrollRow.get() -
-          clamp(
+          clampValue(
             (velocityY * FLING_SECONDS) / WHEEL_ROW_HEIGHT,
             -ROW_RADIUS,
             ROW_RADIUS,

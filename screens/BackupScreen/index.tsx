@@ -11,7 +11,7 @@ import { useStores } from "../../hooks/useStores";
 export const BackupScreen = () => {
   const { t } = useTranslation();
   const { fileActions } = useStores();
-  const { run, isRunning, hasFailed } = useAsyncAction();
+  const { runTask, isRunning, hasFailed } = useAsyncAction();
 
   const footer = (
     <>
@@ -20,7 +20,7 @@ export const BackupScreen = () => {
         label={t(isRunning ? "export.working" : "backup.save")}
         icon="share"
         isBusy={isRunning}
-        onPress={() => run(fileActions.shareBackup)}
+        onPress={() => runTask(fileActions.shareBackup)}
       />
     </>
   );

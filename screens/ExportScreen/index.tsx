@@ -36,12 +36,12 @@ export const ExportScreen = () => {
     hasCountFailed,
   } = useExportRange();
   const [format, setFormat] = useState<ExportFormat>("pdf");
-  const { run, isRunning, hasFailed } = useAsyncAction();
+  const { runTask, isRunning, hasFailed } = useAsyncAction();
   const isReversed = range.startDate > range.endDate;
 
   const handleExport = (): void => {
     // Plus can expire while this screen is open.
-    if (isPlus) void run(() => fileActions.shareExport(range, format));
+    if (isPlus) void runTask(() => fileActions.shareExport(range, format));
     else
       navigation.dispatch(
         StackActions.replace("Paywall", { nextRoute: "Export" }),

@@ -41,7 +41,7 @@ export const MedicineScreen = () => {
       note: medicine.note ?? "",
     },
   });
-  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
+  const { submitForm, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const askAboutName = (name: string): Promise<NameChange | null> =>
     showDialog<NameChange>({
@@ -65,7 +65,7 @@ export const MedicineScreen = () => {
     });
 
   const handleSave = (values: MedicineValues): Promise<void> =>
-    submit(async () => {
+    submitForm(async () => {
       const change =
         hasInjections && values.name !== medicine.name
           ? await askAboutName(values.name)

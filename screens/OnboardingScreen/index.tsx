@@ -115,7 +115,7 @@ export const OnboardingScreen = () => {
         label={t(isLastStep ? "onboarding.finish" : "common.continue")}
         isDisabled={STEP_FIELDS[step].some((name) => errors[name])}
         onPress={() =>
-          action.run(
+          action.runTask(
             isLastStep ? form.handleSubmit(completeOnboarding) : handleContinue,
           )
         }

@@ -20,10 +20,10 @@ export const ReminderScreen = () => {
       enabled: schedule.enabled,
     },
   });
-  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
+  const { submitForm, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const handleSave = (values: ScheduleValues): Promise<void> =>
-    submit(async () => {
+    submitForm(async () => {
       await updateSchedule(values);
       return { message: t("form.saved") };
     });

@@ -31,7 +31,7 @@ export const RestoreScreen = () => {
   const restoreAction = useAsyncAction();
 
   const handlePick = (): Promise<void> =>
-    pickAction.run(async () =>
+    pickAction.runTask(async () =>
       setResult((await fileActions.pickBackup()) ?? result),
     );
 
@@ -46,7 +46,7 @@ export const RestoreScreen = () => {
 
   const handleRestore = async (data: UserData): Promise<void> => {
     if (hasExistingData && !(await confirmReplace())) return;
-    await restoreAction.run(async () => {
+    await restoreAction.runTask(async () => {
       await restoreData(data);
       // The backup can change the language, so the message comes from the current translator.
       toastStore.getState().showToast({

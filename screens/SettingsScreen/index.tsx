@@ -73,7 +73,7 @@ export const SettingsScreen = () => {
               icon: "refresh",
               title: t("plus.restorePurchases"),
               value: restoreAction.isRunning ? t("plus.checking") : undefined,
-              onPress: () => restoreAction.run(handleRestorePurchases),
+              onPress: () => restoreAction.runTask(handleRestorePurchases),
             },
             {
               icon: "privacy",

@@ -36,10 +36,10 @@ export const ShotScreen = ({ route }: Props) => {
   const saveShot = useEntryStore((state) => state.saveShot);
   const askQuestions = useShotQuestions(original);
   const form = useShotForm(original);
-  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
+  const { submitForm, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const handleSave = (values: ShotValues): Promise<void> =>
-    submit(async () => {
+    submitForm(async () => {
       const answeredValues = await askQuestions(values);
       if (answeredValues === null) return null;
       await saveShot(answeredValues, original);
@@ -68,7 +68,7 @@ export const ShotScreen = ({ route }: Props) => {
       {original && (
         <DeleteEntryButton
           entry={{ kind: "injection", record: original }}
-          submit={submit}
+          submitForm={submitForm}
         />
       )}
     </FormPage>

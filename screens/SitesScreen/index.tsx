@@ -20,10 +20,10 @@ export const SitesScreen = () => {
   });
   const { isDirty, errors } = form.formState;
   const sitesError = useFieldError(errors.siteCodes);
-  const { submit, failureMessage } = useFormScreen(isDirty);
+  const { submitForm, failureMessage } = useFormScreen(isDirty);
 
   const handleSave = ({ siteCodes }: SitesValues): Promise<void> =>
-    submit(async () => {
+    submitForm(async () => {
       await updateSites(siteCodes);
       return { message: t("form.saved") };
     });

@@ -56,10 +56,10 @@ export const WeightEntryScreen = ({ route }: Props) => {
       note: entry?.note ?? "",
     },
   });
-  const { submit, failureMessage } = useFormScreen(form.formState.isDirty);
+  const { submitForm, failureMessage } = useFormScreen(form.formState.isDirty);
 
   const handleSave = (values: WeightValues): Promise<void> =>
-    submit(async () => {
+    submitForm(async () => {
       await saveWeight(values, entry);
       return { message: t(entry ? "form.saved" : "weight.added") };
     });
@@ -77,7 +77,7 @@ export const WeightEntryScreen = ({ route }: Props) => {
       {entry && (
         <DeleteEntryButton
           entry={{ kind: "weight", record: entry }}
-          submit={submit}
+          submitForm={submitForm}
         />
       )}
     </FormPage>

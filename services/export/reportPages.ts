@@ -1,5 +1,5 @@
 // WebKit neither repeats <thead> nor numbers pages, so the report is split into pages here.
-// Heights are estimates in points, rounded up so that a page never overflows.
+// Heights are estimates in points, on the high side, because the text cannot be measured.
 import { REPORT_METRICS } from "../../theme/report";
 import { removeIsolates } from "../../utils/numberFormat";
 import { escapeHtml } from "./html";
@@ -21,6 +21,15 @@ type Size = { width: number; height: number };
 const { lineHeight, cellPadding, characterWidth, headingHeight, panelGap } =
   REPORT_METRICS;
 
+/** The extra width of a wide character, as a fraction of `characterWidth`. */
+const WIDE_CHARACTER_EXCESS = 0.7;
+// Capitals, and CJK characters and emoji (from U+2E80), are wider than `characterWidth`.
+const WIDE_CHARACTERS = /[A-Z\u0410-\u042F\u2E80-\uFFFF]/g;
+
+const countCharacterCells = (line: string): number =>
+  line.length +
+  (line.match(WIDE_CHARACTERS)?.length ?? 0) * WIDE_CHARACTER_EXCESS;
+
 const countLines = (text: string, width: number): number => {
   const charactersPerLine = Math.floor(
     (width - 2 * cellPadding) / characterWidth,
@@ -29,7 +38,8 @@ const countLines = (text: string, width: number): number => {
     .split("\n")
     .reduce(
       (total, line) =>
-        total + Math.max(1, Math.ceil(line.length / charactersPerLine)),
+        total +
+        Math.max(1, Math.ceil(countCharacterCells(line) / charactersPerLine)),
       0,
     );
 };

@@ -6,7 +6,7 @@ import {
   listTexts,
   openTab,
   openWeightTab,
-  press,
+  pressControl,
   renderApp,
 } from "../support/renderApp";
 
@@ -72,9 +72,9 @@ describe("7. Arabic-Indic numerals", () => {
   });
 
   test("the CSV export keeps Western digits", async () => {
-    await press("Export");
-    await press("CSV table", "radio");
-    await press("Share CSV");
+    await pressControl("Export");
+    await pressControl("CSV table", "radio");
+    await pressControl("Share CSV");
 
     expect(app.files.sharedFiles[0].content.split("\r\n").slice(2, 4)).toEqual([
       "weight,2027-01-04,,,,,,89.5,kg,",

@@ -4,16 +4,16 @@ import {
   confirmDeleteEverything,
   openSetting,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from "../support/renderApp";
 
 test("10. editing a shot's site recomputes the next site", async () => {
   await renderApp({ data: { injections: [LAST_WEDNESDAY_SHOT] } });
   await openTab("History");
-  await press("Left abdomen");
-  await press("Right abdomen", "radio");
-  await press("Save");
+  await pressControl("Left abdomen");
+  await pressControl("Right abdomen", "radio");
+  await pressControl("Save");
   await openTab("Today");
 
   expect(
@@ -28,7 +28,7 @@ describe("11. Delete all data", () => {
       data: { injections: [LAST_WEDNESDAY_SHOT], weights: DESCENDING_WEIGHTS },
     });
     await openSetting("Delete all data");
-    await press("Continue");
+    await pressControl("Continue");
   });
 
   test("returns to onboarding", async () => {

@@ -6,7 +6,7 @@ import {
 import {
   listTexts,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
 } from "../support/renderApp";
@@ -31,7 +31,7 @@ describe("8. a free user with an entry from 20 weeks ago", () => {
   });
 
   test("Export opens the paywall", async () => {
-    await press("Export");
+    await pressControl("Export");
 
     expect(
       screen.getByRole("header", { name: "Weekmark Plus" }),
@@ -44,9 +44,9 @@ describe("9. buying the monthly plan", () => {
   beforeEach(async () => {
     app = await renderApp({ data: { injections: [TWENTY_WEEK_OLD_SHOT] } });
     await openTab("History");
-    await press("See Plus");
-    await press("Monthly", "radio");
-    await press("Purchase");
+    await pressControl("See Plus");
+    await pressControl("Monthly", "radio");
+    await pressControl("Purchase");
   });
 
   test("unlocks older entries at once", () => {

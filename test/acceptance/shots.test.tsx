@@ -4,7 +4,7 @@ import {
   completeOnboarding,
   getControl,
   listTexts,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from "../support/renderApp";
@@ -32,8 +32,8 @@ describe("1. onboarding with Wednesday 08:00", () => {
 
 test("2. after a shot in the left abdomen, the next site is the right abdomen", async () => {
   await renderApp({ now: "2027-01-13T08:04Z" });
-  await press("Log shot");
-  await press("Save");
+  await pressControl("Log shot");
+  await pressControl("Save");
 
   expect(
     screen.getByLabelText("Next site, Right abdomen, Not used yet"),
@@ -57,8 +57,8 @@ describe("3. permission denied at onboarding", () => {
   });
 
   test("logging still works", async () => {
-    await press("Log shot");
-    await press("Save");
+    await pressControl("Log shot");
+    await pressControl("Save");
 
     expect(
       screen.getByText("Last shot: Wed 13 Jan, 07:00, Left abdomen"),
@@ -80,7 +80,7 @@ test("4. past the scheduled time, the due-on sentence replaces the card and noth
 
 test("5. dose 0 disables Save and shows an inline error", async () => {
   await renderApp();
-  await press("Log shot");
+  await pressControl("Log shot");
   await typeText("Prescribed dose of Tirzepatide", "0");
 
   expect(getControl("Save")).toBeDisabled();

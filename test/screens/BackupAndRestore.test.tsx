@@ -11,7 +11,7 @@ import {
 import {
   openSetting,
   openTab,
-  press,
+  pressControl,
   queryControl,
   renderApp,
 } from "../support/renderApp";
@@ -33,7 +33,7 @@ const pickFromSettings = async (content) => {
   const app = await renderApp();
   if (content !== null) app.files.setPickedFile(content);
   await openSetting("Restore from a backup");
-  await press("Choose a file");
+  await pressControl("Choose a file");
   return app;
 };
 
@@ -44,7 +44,7 @@ describe("saving a backup", () => {
   test("is free", async () => {
     const app = await renderApp();
     await openSetting("Save a backup");
-    await press("Save backup file");
+    await pressControl("Save backup file");
 
     expect(app.files.sharedFiles).toMatchObject([
       {
@@ -68,7 +68,7 @@ describe("saving a backup", () => {
     const app = await renderApp();
     app.files.shouldFailSharing = true;
     await openSetting("Save a backup");
-    await press("Save backup file");
+    await pressControl("Save backup file");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "Couldn't create the backup. Please try again.",
@@ -79,9 +79,9 @@ describe("saving a backup", () => {
 test("restoring from onboarding goes to Today without a question", async () => {
   const app = await renderApp({ isFreshInstall: true });
   app.files.setPickedFile(BACKUP);
-  await press("Restore from a backup");
-  await press("Choose a file");
-  await press("Restore");
+  await pressControl("Restore from a backup");
+  await pressControl("Choose a file");
+  await pressControl("Restore");
 
   expect(
     screen.getByText("Last shot: Fri 8 Jan, 08:00, Left abdomen"),
@@ -136,29 +136,29 @@ describe("restoring over existing data", () => {
   let app;
   beforeEach(async () => {
     app = await pickFromSettings(BACKUP);
-    await press("Restore");
+    await pressControl("Restore");
   });
 
   test("changes nothing on Cancel", async () => {
-    await press("Cancel");
+    await pressControl("Cancel");
 
     expect(getMedicineName(app)).toBe("Tirzepatide");
   });
 
   test("returns to Today with the backup's medicine", async () => {
-    await press("Replace");
+    await pressControl("Replace");
 
     expect(screen.getByText("Semaglutide 1 mg")).toBeOnTheScreen();
   });
 
   test("reschedules the reminder", async () => {
-    await press("Replace");
+    await pressControl("Replace");
 
     expect(app.reminders.pendingReminders).toMatchObject([{ weekday: 5 }]);
   });
 
   test("rewrites the widget snapshot", async () => {
-    await press("Replace");
+    await pressControl("Replace");
 
     expect(app.widgets.snapshot).toMatchObject({
       nextShotAt: "2027-01-15T08:00:00Z",
@@ -167,7 +167,7 @@ describe("restoring over existing data", () => {
   });
 
   test("keeps the free limit", async () => {
-    await press("Replace");
+    await pressControl("Replace");
     await openTab("History");
 
     expect(screen.getByText("1 older entry")).toBeOnTheScreen();
@@ -175,7 +175,7 @@ describe("restoring over existing data", () => {
 
   test("says so when the write fails", async () => {
     app.connection.shouldFail = (sql) => sql.includes("INSERT INTO weights");
-    await press("Replace");
+    await pressControl("Replace");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "Couldn't restore. Nothing was changed.",

@@ -7,7 +7,7 @@ import {
   getField,
   listInjections,
   openTab,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from "../support/renderApp";
@@ -22,14 +22,14 @@ const openEditForm = async (injection, data) => {
     data: { injections: [injection], ...data },
   });
   await openTab("History");
-  await press("Left abdomen");
+  await pressControl("Left abdomen");
   return app;
 };
 
 test("editing the note keeps the instant and its offset, without a same-day question", async () => {
   const app = await openEditForm(DUBAI_SHOT);
   await typeText("Note (optional)", "New pen");
-  await press("Save");
+  await pressControl("Save");
 
   expect(listInjections(app)).toMatchObject([
     {
@@ -43,9 +43,9 @@ test("editing the note keeps the instant and its offset, without a same-day ques
 
 test("editing the time takes the device's offset", async () => {
   const app = await openEditForm(DUBAI_SHOT);
-  await press("Time");
+  await pressControl("Time");
   await adjustControl("Hour", 1);
-  await press("Save");
+  await pressControl("Save");
 
   expect(listInjections(app)).toMatchObject([
     { takenAt: "2027-01-06T09:05:00.000Z", utcOffsetMinutes: 0 },
@@ -70,8 +70,8 @@ describe("an early shot", () => {
     "with occurrenceDate %s can have its answer changed",
     async (storedDate, expectedDate) => {
       const app = await openEditForm(createEarlyShot(storedDate));
-      await press(EARLY_SWITCH, "switch");
-      await press("Save");
+      await pressControl(EARLY_SWITCH, "switch");
+      await pressControl("Save");
 
       expect(listInjections(app)[0].occurrenceDate).toBe(expectedDate);
     },
@@ -79,17 +79,17 @@ describe("an early shot", () => {
 
   test("loses its answer when moved to a date that is not early", async () => {
     const app = await openEditForm(createEarlyShot("2027-01-13"));
-    await press("Date");
-    await press("Thursday 7 January");
-    await press("Save");
+    await pressControl("Date");
+    await pressControl("Thursday 7 January");
+    await pressControl("Save");
 
     expect(listInjections(app)[0].occurrenceDate).toBeNull();
   });
 
   test("is asked about again when moved to another early date", async () => {
     await openEditForm(createEarlyShot("2027-01-13"));
-    await press("Yesterday");
-    await press("Save");
+    await pressControl("Yesterday");
+    await pressControl("Save");
 
     expect(
       screen.getByRole("header", {
@@ -102,7 +102,7 @@ describe("an early shot", () => {
 describe("closing the form", () => {
   test("needs no confirmation while it is unchanged", async () => {
     await openEditForm(DUBAI_SHOT);
-    await press("Close");
+    await pressControl("Close");
 
     expect(screen.getByRole("header", { name: "History" })).toBeOnTheScreen();
   });
@@ -110,8 +110,8 @@ describe("closing the form", () => {
   test("keeps the changes on Keep editing", async () => {
     await openEditForm(DUBAI_SHOT);
     await typeText("Note (optional)", "New pen");
-    await press("Close");
-    await press("Keep editing");
+    await pressControl("Close");
+    await pressControl("Keep editing");
 
     expect(getField("Note (optional)")).toHaveDisplayValue("New pen");
   });
@@ -119,8 +119,8 @@ describe("closing the form", () => {
   test("drops the changes on Discard", async () => {
     await openEditForm(DUBAI_SHOT);
     await typeText("Note (optional)", "New pen");
-    await press("Close");
-    await press("Discard");
+    await pressControl("Close");
+    await pressControl("Discard");
 
     expect(getControl("Left abdomen")).toHaveAccessibleName(
       "Left abdomen, 5 mg, Wed 6 Jan, 08:05",
@@ -132,32 +132,32 @@ describe("deleting", () => {
   let app;
   beforeEach(async () => {
     app = await openEditForm(DUBAI_SHOT);
-    await press("Delete shot");
+    await pressControl("Delete shot");
   });
 
   test("keeps the entry on Cancel", async () => {
-    await press("Cancel");
+    await pressControl("Cancel");
 
     expect(listInjections(app)).toHaveLength(1);
   });
 
   test("removes the entry from History", async () => {
-    await press("Delete");
+    await pressControl("Delete");
 
     expect(screen.getByText("Nothing logged yet")).toBeOnTheScreen();
   });
 
   test("is reversed exactly by Undo", async () => {
     const rowsBefore = listInjections(app);
-    await press("Delete");
-    await press("Undo");
+    await pressControl("Delete");
+    await pressControl("Undo");
 
     expect(listInjections(app)).toEqual(rowsBefore);
   });
 
   test("says so when the write fails", async () => {
     app.connection.shouldFail = (sql) => sql.startsWith("DELETE");
-    await press("Delete");
+    await pressControl("Delete");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "Couldn't delete. The entry is unchanged.",
@@ -165,11 +165,11 @@ describe("deleting", () => {
   });
 
   test("offers Retry when Undo fails", async () => {
-    await press("Delete");
+    await pressControl("Delete");
     app.connection.shouldFail = (sql) => sql.startsWith("INSERT");
-    await press("Undo");
+    await pressControl("Undo");
     app.connection.shouldFail = () => false;
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(listInjections(app)).toHaveLength(1);
   });

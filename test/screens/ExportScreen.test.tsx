@@ -7,7 +7,7 @@ import {
   advanceClockTo,
   getControl,
   openSetting,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
 } from "../support/renderApp";
@@ -32,15 +32,15 @@ test.each([
   ["All", "3 entries"],
 ])("the period %s holds %s", async (period, expectedText) => {
   await openExport();
-  await press(period, "radio");
+  await pressControl(period, "radio");
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("the PDF of All reaches back beyond 12 weeks", async () => {
   const app = await openExport();
-  await press("All", "radio");
-  await press("Share PDF");
+  await pressControl("All", "radio");
+  await pressControl("Share PDF");
 
   expect(app.files.sharedFiles).toMatchObject([
     {
@@ -52,11 +52,11 @@ test("the PDF of All reaches back beyond 12 weeks", async () => {
 
 test("a custom range exports only its entries", async () => {
   const app = await openExport();
-  await press("Custom", "radio");
-  await press("To");
-  await press("Sunday 3 January");
-  await press("CSV table", "radio");
-  await press("Share CSV");
+  await pressControl("Custom", "radio");
+  await pressControl("To");
+  await pressControl("Sunday 3 January");
+  await pressControl("CSV table", "radio");
+  await pressControl("Share CSV");
 
   expect(
     app.files.sharedFiles[0].content.match(/^(shot|weight),[\d-]+/gm),
@@ -72,10 +72,10 @@ test("an empty range cannot be exported", async () => {
 
 test("a reversed range cannot be exported", async () => {
   await openExport();
-  await press("Custom", "radio");
-  await press("To");
-  await press("Previous year");
-  await press("Monday 5 January 2026");
+  await pressControl("Custom", "radio");
+  await pressControl("To");
+  await pressControl("Previous year");
+  await pressControl("Monday 5 January 2026");
 
   expect(screen.getByRole("alert")).toHaveTextContent(
     "The start date is after the end date.",
@@ -86,7 +86,7 @@ test("a reversed range cannot be exported", async () => {
 test("the button shows a working state until the share sheet closes", async () => {
   const app = await openExport();
   app.files.sharePdf = () => new Promise(() => {});
-  await press("Share PDF");
+  await pressControl("Share PDF");
 
   expect(getControl("Preparing the file…")).toBeBusy();
 });
@@ -94,7 +94,7 @@ test("the button shows a working state until the share sheet closes", async () =
 test("a failure is shown", async () => {
   const app = await openExport();
   app.files.shouldFailSharing = true;
-  await press("Share PDF");
+  await pressControl("Share PDF");
 
   expect(screen.getByRole("alert")).toHaveTextContent(
     "Couldn't create the file. Please try again.",
@@ -104,7 +104,7 @@ test("a failure is shown", async () => {
 test("after Plus expires on the open screen, Share opens the paywall", async () => {
   await openExport();
   await advanceClockTo("2027-02-10T10:01Z");
-  await press("Share PDF");
+  await pressControl("Share PDF");
 
   expect(
     screen.getByRole("header", { name: "Weekmark Plus" }),
@@ -113,7 +113,7 @@ test("after Plus expires on the open screen, Share opens the paywall", async () 
 
 test("the next launch removes the temporary file", async () => {
   const app = await openExport();
-  await press("Share PDF");
+  await pressControl("Share PDF");
   expect(app.files.sharedFiles).toHaveLength(1);
   await relaunchApp(app);
 

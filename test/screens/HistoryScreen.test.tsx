@@ -10,7 +10,7 @@ import {
   getControl,
   openTab,
   openWeightTab,
-  press,
+  pressControl,
   renderApp,
   runAndSettle,
 } from "../support/renderApp";
@@ -60,7 +60,7 @@ test.each([
   ["Weights", /^Weight/],
 ])("the %s filter shows only that kind", async (filter, expectedLabel) => {
   await openHistory({ data: ENTRIES });
-  await press(filter, "radio");
+  await pressControl(filter, "radio");
 
   expect(listRowLabels()).toEqual([expect.stringMatching(expectedLabel)]);
 });
@@ -92,7 +92,7 @@ test("rows name the medicine once there has been more than one", async () => {
 
 test("the empty state opens Log Shot", async () => {
   await openHistory();
-  await press("Log shot");
+  await pressControl("Log shot");
 
   expect(screen.getByRole("header", { name: "Log shot" })).toBeOnTheScreen();
 });
@@ -118,7 +118,7 @@ test("a failed read shows an error, and Retry loads the list", async () => {
   app.connection.shouldFail = () => true;
   await openTab("History");
   app.connection.shouldFail = () => false;
-  await press("Retry");
+  await pressControl("Retry");
 
   expect(listRowLabels()).toHaveLength(2);
 });
@@ -178,7 +178,7 @@ describe("the free limit on 11 January 2027", () => {
     async (range) => {
       await renderApp({ data: { weights } });
       await openWeightTab();
-      await press(range, "radio");
+      await pressControl(range, "radio");
 
       expect(screen.getAllByTestId("weight-point")).toHaveLength(2);
     },

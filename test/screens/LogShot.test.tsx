@@ -7,7 +7,7 @@ import {
   getField,
   listInjections,
   openLogShot,
-  press,
+  pressControl,
   relaunchApp,
   runAndSettle,
   typeText,
@@ -17,7 +17,7 @@ const DOSE_LABEL = "Prescribed dose of Tirzepatide";
 
 test("Save stores the prefilled time, dose and site", async () => {
   const app = await openLogShot({ settings: { timeZone: "Asia/Dubai" } });
-  await press("Save");
+  await pressControl("Save");
 
   expect(listInjections(app)).toMatchObject([
     {
@@ -33,7 +33,7 @@ test("Save stores the prefilled time, dose and site", async () => {
 
 test("Save returns to Today with a toast", async () => {
   await openLogShot();
-  await press("Save");
+  await pressControl("Save");
 
   expect(screen.getByRole("header", { name: "Today" })).toBeOnTheScreen();
   expect(screen.getByRole("alert")).toHaveTextContent("Shot logged");
@@ -41,7 +41,7 @@ test("Save returns to Today with a toast", async () => {
 
 test("a logged shot is still there after a relaunch", async () => {
   const app = await openLogShot();
-  await press("Save");
+  await pressControl("Save");
   await relaunchApp(app);
 
   expect(
@@ -72,18 +72,18 @@ test("the form shows the last shot", async () => {
 
 test("Yesterday moves the date and keeps the time", async () => {
   const app = await openLogShot({ now: "2027-01-14T09:00Z" });
-  await press("Yesterday");
-  await press("Save");
+  await pressControl("Yesterday");
+  await pressControl("Save");
 
   expect(listInjections(app)[0].takenAt).toBe("2027-01-13T09:00:00.000Z");
 });
 
 test("a date picked in the calendar is stored", async () => {
   const app = await openLogShot();
-  await press("Date");
-  await press("Previous month");
-  await press("Wednesday 30 December");
-  await press("Save");
+  await pressControl("Date");
+  await pressControl("Previous month");
+  await pressControl("Wednesday 30 December");
+  await pressControl("Save");
 
   expect(listInjections(app)[0].localDate).toBe("2026-12-30");
 });
@@ -121,7 +121,7 @@ test("an ambiguous dose gets a message that names the ambiguity", async () => {
 describe("the future limit", () => {
   const moveTimeForward = async (minuteCount) => {
     await openLogShot({ now: "2027-01-13T08:04Z" });
-    await press("Time");
+    await pressControl("Time");
     await adjustControl("Minute", minuteCount);
   };
 
@@ -149,8 +149,8 @@ describe("the future limit", () => {
 
 test("changing the unit does not convert the amount", async () => {
   const app = await openLogShot();
-  await press("mL", "radio");
-  await press("Save");
+  await pressControl("mL", "radio");
+  await pressControl("Save");
 
   expect(listInjections(app)).toMatchObject([
     { doseAmount: 5, doseUnit: "mL" },
@@ -163,7 +163,7 @@ describe("after a failed write", () => {
     app = await openLogShot();
     await typeText("Note (optional)", "New pen");
     app.connection.shouldFail = (sql) => sql === "COMMIT";
-    await press("Save");
+    await pressControl("Save");
   });
 
   test("the form says so", () => {
@@ -174,7 +174,7 @@ describe("after a failed write", () => {
 
   test("a second Save stores what was typed", async () => {
     app.connection.shouldFail = () => false;
-    await press("Save");
+    await pressControl("Save");
 
     expect(listInjections(app)).toMatchObject([{ note: "New pen" }]);
   });

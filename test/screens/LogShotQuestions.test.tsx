@@ -5,7 +5,7 @@ import {
   getField,
   listInjections,
   openLogShot,
-  press,
+  pressControl,
   queryControl,
   typeText,
 } from "../support/renderApp";
@@ -22,13 +22,13 @@ test.each([
     const app = await openLogShot({
       data: { injections: [createInjectionFixture("2027-01-13T07:00Z")] },
     });
-    await press("Save");
+    await pressControl("Save");
     expect(
       screen.getByRole("header", {
         name: "Another shot is already logged today",
       }),
     ).toBeOnTheScreen();
-    await press(answer);
+    await pressControl(answer);
 
     expect(listInjections(app)).toHaveLength(expectedCount);
   },
@@ -41,13 +41,13 @@ test.each([
   "a shot on Tuesday asks whether it counts for Wednesday; the answer is %s",
   async (answer, expectedLabel) => {
     await openLogShot({ now: "2027-01-12T20:00Z" });
-    await press("Save");
+    await pressControl("Save");
     expect(
       screen.getByRole("header", {
         name: "Is this your shot for Wednesday 13 January?",
       }),
     ).toBeOnTheScreen();
-    await press(answer);
+    await pressControl(answer);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   },
@@ -68,7 +68,7 @@ describe("the prescribed-dose switch", () => {
     const app = await openLogShot();
     await typeText(DOSE_LABEL, "7.5");
     expect(getControl(DOSE_SWITCH, "switch")).not.toBeChecked();
-    await press("Save");
+    await pressControl("Save");
 
     expect(getPrescribedAmount(app)).toBe(5);
   });
@@ -76,9 +76,9 @@ describe("the prescribed-dose switch", () => {
   test("updates the next prefill when switched on", async () => {
     await openLogShot();
     await typeText(DOSE_LABEL, "7.5");
-    await press(DOSE_SWITCH, "switch");
-    await press("Save");
-    await press("Log shot");
+    await pressControl(DOSE_SWITCH, "switch");
+    await pressControl("Save");
+    await pressControl("Log shot");
 
     expect(getField(DOSE_LABEL)).toHaveDisplayValue("7.5");
   });

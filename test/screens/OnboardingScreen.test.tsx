@@ -8,7 +8,7 @@ import {
   completeOnboarding,
   getControl,
   getField,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   runAndSettle,
@@ -21,7 +21,7 @@ const renderFreshInstall = (options) =>
 const completeMedicineStep = async () => {
   await typeText("Medicine", "  Tirzepatide ");
   await typeText("Prescribed dose", "2,5");
-  await press("Continue");
+  await pressControl("Continue");
 };
 
 test("no dose is prefilled or offered as an example", async () => {
@@ -53,7 +53,7 @@ test.each([
 
 test("Continue stays on the first step while its fields are empty", async () => {
   await renderFreshInstall();
-  await press("Continue");
+  await pressControl("Continue");
 
   expect(screen.getAllByRole("alert")).toHaveLength(2);
 });
@@ -61,7 +61,7 @@ test("Continue stays on the first step while its fields are empty", async () => 
 test("Back keeps what was typed", async () => {
   await renderFreshInstall();
   await completeMedicineStep();
-  await press("Back");
+  await pressControl("Back");
 
   expect(getField("Prescribed dose")).toHaveDisplayValue("2,5");
 });
@@ -71,8 +71,8 @@ describe("accepting every default with Continue, Continue and Finish", () => {
   beforeEach(async () => {
     app = await renderFreshInstall();
     await completeMedicineStep();
-    await press("Continue");
-    await press("Finish");
+    await pressControl("Continue");
+    await pressControl("Finish");
   });
 
   test("schedules a reminder for today's weekday at 08:00", () => {
@@ -143,7 +143,7 @@ test("dragging the minutes down by two rows wraps around to 58", async () => {
 test("Finish is disabled with fewer than two sites", async () => {
   await renderFreshInstall();
   await completeMedicineStep();
-  await press("Continue");
+  await pressControl("Continue");
   for (const site of [
     "Left abdomen",
     "Right abdomen",
@@ -151,7 +151,7 @@ test("Finish is disabled with fewer than two sites", async () => {
     "Right thigh",
     "Left arm",
   ])
-    await press(site, "checkbox");
+    await pressControl(site, "checkbox");
 
   expect(getControl("Finish")).toBeDisabled();
 });
@@ -171,7 +171,7 @@ test("Set up on Today leads through onboarding and back to Today", async () => {
     permission: "undetermined",
     data: { medicines: [], schedule: null },
   });
-  await press("Set up");
+  await pressControl("Set up");
   await completeOnboarding();
 
   expect(screen.getByLabelText(/^Next shot, Wednesday/)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import {
   listTexts,
   openSetting,
   openTab,
-  press,
+  pressControl,
   queryControl,
   relaunchApp,
   renderApp,
@@ -68,7 +68,7 @@ test("shows no trial text to a user who is not eligible", async () => {
 test("Terms opens Apple's standard licence agreement", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await openPaywall();
-  await press("Terms");
+  await pressControl("Terms");
 
   expect(openURL).toHaveBeenCalledWith(
     "https://www.apple.com/legal/internet-services/itunes/dev/stdeula/",
@@ -77,7 +77,7 @@ test("Terms opens Apple's standard licence agreement", async () => {
 
 test("Privacy opens the statement in the app", async () => {
   await openPaywall();
-  await press("Privacy");
+  await pressControl("Privacy");
 
   expect(screen.getByText("Your data stays on this phone")).toBeOnTheScreen();
 });
@@ -85,7 +85,7 @@ test("Privacy opens the statement in the app", async () => {
 test("a purchase continues to Export when that was being opened", async () => {
   await renderApp();
   await openSetting("Export");
-  await press("Start free trial");
+  await pressControl("Start free trial");
 
   expect(screen.getByRole("header", { name: "Export" })).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ describe("loading offers", () => {
     );
     await advanceTime(10_000);
     app.billing.mode = "success";
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(screen.getByText("$39.99")).toBeOnTheScreen();
   });
@@ -121,7 +121,7 @@ describe("a purchase", () => {
   test("has no timeout while the store's sheet is open", async () => {
     const app = await openPaywall();
     app.billing.mode = "slow";
-    await press("Start free trial");
+    await pressControl("Start free trial");
     await advanceTime(14_000);
     expect(getControl("Waiting for the store…")).toBeBusy();
     await advanceTime(1000);
@@ -131,7 +131,7 @@ describe("a purchase", () => {
 
   test("that is cancelled shows no error", async () => {
     await openPaywall("cancelled");
-    await press("Start free trial");
+    await pressControl("Start free trial");
 
     expect(getControl("Start free trial")).toBeOnTheScreen();
     expect(screen.queryByRole("alert")).toBeNull();
@@ -139,7 +139,7 @@ describe("a purchase", () => {
 
   test("that fails shows an error and unlocks nothing", async () => {
     const app = await openPaywall("failure");
-    await press("Start free trial");
+    await pressControl("Start free trial");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "The store couldn't complete this. Please try again.",
@@ -149,7 +149,7 @@ describe("a purchase", () => {
 
   test("that is pending unlocks only when the store confirms it", async () => {
     const app = await openPaywall("pending");
-    await press("Start free trial");
+    await pressControl("Start free trial");
     expect(screen.getByText("Your purchase is pending")).toBeOnTheScreen();
     await runAndSettle(() => app.billing.approvePendingPurchase());
 
@@ -162,7 +162,7 @@ describe("a purchase", () => {
 describe("restoring purchases", () => {
   test("says so when there is none", async () => {
     await openPaywall();
-    await press("Restore");
+    await pressControl("Restore");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "No purchase was found to restore.",
@@ -193,7 +193,7 @@ describe("an active plan", () => {
   test("links to managing the subscription", async () => {
     const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await openPaywall("success", { plan: "monthly" });
-    await press("Manage subscription");
+    await pressControl("Manage subscription");
 
     expect(openURL).toHaveBeenCalledWith(
       "https://apps.apple.com/account/subscriptions",

@@ -7,7 +7,7 @@ import {
   listTexts,
   openSetting,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   typeText,
@@ -28,14 +28,14 @@ describe("Medicine", () => {
   const renameMedicine = async () => {
     await openSetting("Medicine");
     await typeText("Medicine", "Semaglutide");
-    await press("Save");
+    await pressControl("Save");
   };
 
   test("a new dose leaves past entries as they were", async () => {
     const app = await renderWithShot();
     await openSetting("Medicine");
     await typeText("Prescribed dose", "7.5");
-    await press("Save");
+    await pressControl("Save");
 
     expect(getControl("Medicine")).toHaveAccessibleName(
       "Medicine, Tirzepatide 7.5 mg",
@@ -58,7 +58,7 @@ describe("Medicine", () => {
   ])("after %s, past shots belong to %j", async (answer, expectedMedicine) => {
     const app = await renderWithShot();
     await renameMedicine();
-    await press(answer);
+    await pressControl(answer);
 
     expect(listShotMedicines(app)).toMatchObject([expectedMedicine]);
   });
@@ -66,7 +66,7 @@ describe("Medicine", () => {
   test("after a new medicine, Today still uses the earlier shots", async () => {
     await renderWithShot();
     await renameMedicine();
-    await press("Start a new medicine");
+    await pressControl("Start a new medicine");
     await openTab("Today");
 
     expect(listTexts()).toEqual(
@@ -83,7 +83,7 @@ describe("Reminder", () => {
   test("previews the resulting next shot beside the last one", async () => {
     await renderWithShot();
     await openSetting("Reminder");
-    await press("Friday", "radio");
+    await pressControl("Friday", "radio");
 
     expect(
       screen
@@ -95,8 +95,8 @@ describe("Reminder", () => {
   test("a new weekday reschedules the reminder", async () => {
     const app = await renderApp();
     await openSetting("Reminder");
-    await press("Friday", "radio");
-    await press("Save");
+    await pressControl("Friday", "radio");
+    await pressControl("Save");
 
     expect(app.reminders.pendingReminders).toMatchObject([{ weekday: 5 }]);
   });
@@ -104,8 +104,8 @@ describe("Reminder", () => {
   test("switched off, it leaves nothing pending after a relaunch", async () => {
     const app = await renderApp();
     await openSetting("Reminder");
-    await press("Weekly reminder", "switch");
-    await press("Save");
+    await pressControl("Weekly reminder", "switch");
+    await pressControl("Save");
     await relaunchApp(app);
 
     expect(app.reminders.pendingReminders).toEqual([]);
@@ -116,7 +116,7 @@ describe("Reminder", () => {
     services.reminders.openExactAlarmSettings = jest.fn(async () => {});
     await launchApp(services);
     await openSetting("Reminder");
-    await press("Open Alarms & reminders");
+    await pressControl("Open Alarms & reminders");
 
     expect(services.reminders.openExactAlarmSettings).toHaveBeenCalledTimes(1);
   });
@@ -126,8 +126,8 @@ describe("Sites", () => {
   test("disabling the next site moves the rotation on", async () => {
     await renderApp();
     await openSetting("Sites");
-    await press("Left abdomen", "checkbox");
-    await press("Save");
+    await pressControl("Left abdomen", "checkbox");
+    await pressControl("Save");
     await openTab("Today");
 
     expect(
@@ -138,7 +138,7 @@ describe("Sites", () => {
   test("two sites is the minimum", async () => {
     await renderApp({ data: { sites: createSites(["ARM_L", "ARM_R"]) } });
     await openSetting("Sites");
-    await press("Left arm", "checkbox");
+    await pressControl("Left arm", "checkbox");
 
     expect(getControl("Save")).toBeDisabled();
     expect(screen.getByRole("alert")).toHaveTextContent(

@@ -10,7 +10,7 @@ import {
   listTexts,
   openSetting,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   runAndSettle,
@@ -21,7 +21,7 @@ describe("Display", () => {
   test("digits typed into a field follow the numeral setting", async () => {
     await renderApp();
     await chooseOption("Numerals", "Arabic-Indic");
-    await press("Medicine");
+    await pressControl("Medicine");
     await typeText("Prescribed dose", "10");
 
     expect(getField("Prescribed dose")).toHaveDisplayValue("١٠");
@@ -103,15 +103,15 @@ describe("Delete all data", () => {
   });
 
   test("deletes nothing on a double tap through both confirmations", async () => {
-    await press("Continue");
-    await press("Delete everything");
+    await pressControl("Continue");
+    await pressControl("Delete everything");
 
     expect(listInjections(app)).toHaveLength(1);
   });
 
   test("deletes nothing if the second confirmation is cancelled", async () => {
-    await press("Continue");
-    await press("Cancel");
+    await pressControl("Continue");
+    await pressControl("Cancel");
 
     expect(listInjections(app)).toHaveLength(1);
   });
@@ -123,7 +123,7 @@ describe("Delete all data", () => {
     "tells the user about a failure at %s",
     async (failingSql, expectedMessage) => {
       app.connection.shouldFail = (sql) => sql === failingSql;
-      await press("Continue");
+      await pressControl("Continue");
       await confirmDeleteEverything();
 
       expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);

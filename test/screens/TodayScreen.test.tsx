@@ -6,7 +6,7 @@ import {
 } from "../support/fixtures";
 import {
   advanceClockTo,
-  press,
+  pressControl,
   renderApp,
   runAndSettle,
 } from "../support/renderApp";
@@ -84,14 +84,14 @@ test("the weight card leads to the Weight tab", async () => {
       ],
     },
   });
-  await press("Weight, 89.0 kg, −1.0 kg since 28 Dec");
+  await pressControl("Weight, 89.0 kg, −1.0 kg since 28 Dec");
 
   expect(screen.getByRole("header", { name: "Weight" })).toBeOnTheScreen();
 });
 
 test("without a weight, the card opens Add weight", async () => {
   await renderApp();
-  await press("Weight, Add weight");
+  await pressControl("Weight, Add weight");
 
   expect(screen.getByRole("header", { name: "Add weight" })).toBeOnTheScreen();
 });
@@ -99,7 +99,7 @@ test("without a weight, the card opens Add weight", async () => {
 describe("the reminders-off notice", () => {
   test("opens system settings when permission is denied", async () => {
     const app = await renderApp({ permission: "denied" });
-    await press(REMINDERS_OFF, "link");
+    await pressControl(REMINDERS_OFF, "link");
 
     expect(app.reminders.calls).toContain("openNotificationSettings");
   });
@@ -107,7 +107,7 @@ describe("the reminders-off notice", () => {
   test("offers the system prompt while it can still be shown", async () => {
     const app = await renderApp({ permission: "undetermined" });
     app.reminders.promptAnswer = "granted";
-    await press(REMINDERS_OFF);
+    await pressControl(REMINDERS_OFF);
 
     expect(app.reminders.pendingReminders).toHaveLength(1);
   });

@@ -13,7 +13,7 @@ import {
   getControl,
   openTab,
   openWeightTab,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   runAndSettle,
@@ -71,10 +71,10 @@ test("151 lb shows 151.0 after a relaunch", async () => {
 
 test("a weight out of range names the bounds of the unit typed", async () => {
   await renderWeightList();
-  await press("Add weight");
-  await press("lb", "radio");
+  await pressControl("Add weight");
+  await pressControl("lb", "radio");
   await typeText("Weight", "43");
-  await press("Save");
+  await pressControl("Save");
 
   expect(screen.getByRole("alert")).toHaveTextContent(
     "Enter a weight between 44 and 882 lb.",
@@ -83,8 +83,8 @@ test("a weight out of range names the bounds of the unit typed", async () => {
 
 test("a future date cannot be picked", async () => {
   await renderWeightList();
-  await press("Add weight");
-  await press("Date");
+  await pressControl("Add weight");
+  await pressControl("Date");
 
   expect(getControl("Tuesday 12 January")).toBeDisabled();
 });
@@ -93,9 +93,9 @@ test("saving an untouched value leaves it unrounded", async () => {
   const app = await renderWeightList({
     data: { weights: [createWeightFixture("2027-01-04", 68.49244787)] },
   });
-  await press("Mon 4 Jan");
+  await pressControl("Mon 4 Jan");
   await typeText("Note (optional)", "After breakfast");
-  await press("Save");
+  await pressControl("Save");
 
   expect(listWeights(app)).toMatchObject([
     { valueKg: 68.49244787, note: "After breakfast" },
@@ -104,11 +104,11 @@ test("saving an untouched value leaves it unrounded", async () => {
 
 test("a deleted weight comes back on Undo", async () => {
   await renderWeightList({ data: { weights: WEIGHTS } });
-  await press("Mon 28 Dec");
-  await press("Delete weight");
-  await press("Delete");
+  await pressControl("Mon 28 Dec");
+  await pressControl("Delete weight");
+  await pressControl("Delete");
   expect(screen.queryByText("Mon 28 Dec")).toBeNull();
-  await press("Undo");
+  await pressControl("Undo");
 
   expect(screen.getByText("Mon 28 Dec")).toBeOnTheScreen();
 });
@@ -146,14 +146,14 @@ describe("the chart", () => {
 
   test("states the change over the chosen range", async () => {
     await renderChart();
-    await press("1 month", "radio");
+    await pressControl("1 month", "radio");
 
     expect(screen.getByText("−1.0 kg since 28 Dec")).toBeOnTheScreen();
   });
 
   test("says so when the range has no weight", async () => {
     await renderChart({ weights: WEIGHTS.slice(0, 1) });
-    await press("1 month", "radio");
+    await pressControl("1 month", "radio");
 
     expect(screen.getByText("No weights in this period.")).toBeOnTheScreen();
   });

@@ -162,6 +162,19 @@ describe("the PDF report", () => {
     expect(buildHtml(twoYears).match(/ kg<\/td>/g)).toHaveLength(730);
   });
 
+  test("gives notes in wide characters more pages than notes of the same length in narrow ones", () => {
+    const countPages = (character) => {
+      const injections = twoYears.injections.map((injection) => ({
+        ...injection,
+        note: character.repeat(280),
+      }));
+      return buildHtml(createExportData({ injections })).split("<section>")
+        .length;
+    };
+
+    expect(countPages("注")).toBeGreaterThan(countPages("n"));
+  });
+
   test("numbers every page and gives it the disclaimer", () => {
     const pages = buildHtml(twoYears).split("<section>").slice(1);
 

@@ -48,7 +48,7 @@ export const getControl = (name, role = "button") =>
 export const queryControl = (name, role = "button") =>
   screen.queryAllByRole(role, { name: toNamePattern(name) })[0] ?? null;
 
-export const press = (name, role) => {
+export const pressControl = (name, role) => {
   const control = getControl(name, role);
   return runAndSettle(() => fireEvent.press(control));
 };
@@ -61,7 +61,7 @@ export const openTab = (name) => {
 
 export const openSetting = async (name) => {
   await openTab("Settings");
-  await press(name);
+  await pressControl(name);
 };
 
 /** Jest runs no layout, so this reports the chart's width as a phone would. */
@@ -96,29 +96,29 @@ export const adjustControl = async (name, stepCount) => {
 
 export const chooseOption = async (settingName, optionName) => {
   await openSetting(settingName);
-  await press(optionName, "radio");
+  await pressControl(optionName, "radio");
 };
 
 export const completeOnboarding = async () => {
   await typeText("Medicine", "Tirzepatide");
   await typeText("Prescribed dose", "5");
-  await press("Continue");
-  await press("Wednesday", "radio");
-  await press("Allow notifications");
-  await press("Continue");
-  await press("Finish");
+  await pressControl("Continue");
+  await pressControl("Wednesday", "radio");
+  await pressControl("Allow notifications");
+  await pressControl("Continue");
+  await pressControl("Finish");
 };
 
 /** The second confirmation of Delete all data is disabled for a moment. */
 export const confirmDeleteEverything = async () => {
   await act(() => jest.advanceTimersByTimeAsync(DURATION.long));
-  await press("Delete everything");
+  await pressControl("Delete everything");
 };
 
 export const addWeight = async (text) => {
-  await press("Add weight");
+  await pressControl("Add weight");
   await typeText("Weight", text);
-  await press("Save");
+  await pressControl("Save");
 };
 
 const getTextContent = (node) =>
@@ -132,7 +132,7 @@ export const listTexts = (options) =>
 
 export const openLogShot = async (options) => {
   const app = await renderApp({ now: "2027-01-13T08:04:30Z", ...options });
-  await press("Log shot");
+  await pressControl("Log shot");
   return app;
 };
 

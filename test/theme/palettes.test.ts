@@ -14,7 +14,7 @@ const getContrast = (first, second) => {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 };
 
-const combine = (foregrounds, backgrounds) =>
+const listColorPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) =>
     backgrounds.map((background) => [foreground, background]),
   );
@@ -23,16 +23,16 @@ const SURFACES = ["background", "panel", "card", "field"];
 const CONTAINERS = Object.values(TONES).map((tone) => tone.container);
 
 const TEXT_PAIRS = [
-  ...combine(["text", "secondaryText"], [...SURFACES, ...CONTAINERS]),
-  ...combine(["accent", "danger", "onAccentContainer"], SURFACES),
-  ...combine(["onInverse", "inverseAccent"], ["inverse"]),
+  ...listColorPairs(["text", "secondaryText"], [...SURFACES, ...CONTAINERS]),
+  ...listColorPairs(["accent", "danger", "onAccentContainer"], SURFACES),
+  ...listColorPairs(["onInverse", "inverseAccent"], ["inverse"]),
   ...Object.values(TONES).map((tone) => [tone.foreground, tone.container]),
   ["onAccent", "accent"],
   ["text", "raised"],
 ];
 
 const GRAPHIC_PAIRS = [
-  ...combine(["outline", "weight"], SURFACES),
+  ...listColorPairs(["outline", "weight"], SURFACES),
   ["accent", "diagramFill"],
 ];
 

@@ -2,7 +2,7 @@ import path from "node:path";
 import { type Preview, test } from "../preview";
 
 const ANIMATION_MS = 900;
-const MAX_PAGE_COUNT = 5;
+const MAX_PAGE_COUNT = 6;
 
 type Capture = (name: string) => Promise<void>;
 
@@ -33,10 +33,10 @@ const scrollPage = (
     return view.scrollTop - previousTop > 24;
   }, target);
 
-/** Declares a scenario. `capture` saves the screen, and further pictures while it can scroll. */
+/** Declares a scenario. `captureScreen` saves the screen, and further pictures while it can scroll. */
 export const defineScenario = (
   title: string,
-  scenario: (preview: Preview, capture: Capture) => Promise<void>,
+  scenario: (preview: Preview, captureScreen: Capture) => Promise<void>,
 ): void =>
   test(title, async ({ preview }) => {
     await scenario(preview, async (name) => {

@@ -11,7 +11,7 @@ const openSetting = async (
   await preview.press(title);
 };
 
-defineScenario("Paywall offers", async (preview, capture) => {
+defineScenario("Paywall offers", async (preview, captureScreen) => {
   const { t, page } = preview;
   const queries = {
     "": "fixture=free",
@@ -21,38 +21,38 @@ defineScenario("Paywall offers", async (preview, capture) => {
   };
   for (const [suffix, query] of Object.entries(queries)) {
     await openSetting(preview, query, t("plus.title"));
-    await capture(`paywall${suffix}`);
+    await captureScreen(`paywall${suffix}`);
   }
   await openSetting(preview, "fixture=free&billing=slow", t("plus.title"));
-  await capture("paywall-loading");
+  await captureScreen("paywall-loading");
   await page.getByText(t("plus.offerErrors.timeout.title")).waitFor();
-  await capture("paywall-timeout");
+  await captureScreen("paywall-timeout");
 });
 
-defineScenario("Paywall purchase", async (preview, capture) => {
+defineScenario("Paywall purchase", async (preview, captureScreen) => {
   const { t, page } = preview;
   await openSetting(preview, "fixture=free", t("plus.title"));
   await preview.press(t("plus.restore"));
-  await capture("paywall-nothing-to-restore");
+  await captureScreen("paywall-nothing-to-restore");
   await page.evaluate(() => devInspector.setBillingMode("slow"));
   await preview.press(t("plus.startTrial"));
-  await capture("paywall-purchasing");
+  await captureScreen("paywall-purchasing");
   for (const mode of ["cancelled", "failure", "pending"]) {
     await openSetting(preview, `billing=${mode}`, t("plus.title"));
     await preview.press(t("plus.startTrial"));
-    await capture(`paywall-${mode}`);
+    await captureScreen(`paywall-${mode}`);
   }
 });
 
-defineScenario("Export", async (preview, capture) => {
+defineScenario("Export", async (preview, captureScreen) => {
   const { t, page } = preview;
   await openSetting(preview, "fixture=plus&fault=share", t("export.title"));
-  await capture("export");
+  await captureScreen("export");
   await preview.press(t("export.formats.pdf.action"));
-  await capture("export-failed");
+  await captureScreen("export-failed");
   await openSetting(preview, "fault=slowShare", t("export.title"));
   await preview.press(t("export.formats.pdf.action"));
-  await capture("export-working");
+  await captureScreen("export-working");
   await openSetting(preview, "", t("export.title"));
   await preview.press(t("export.periods.custom"), "radio");
   await preview.press(t("export.to"));
@@ -63,7 +63,7 @@ defineScenario("Export", async (preview, capture) => {
     })
     .first()
     .click();
-  await capture("export-reversed");
+  await captureScreen("export-reversed");
 });
 
 const printReport = async (preview: Preview, name: string): Promise<void> => {
@@ -87,11 +87,11 @@ defineScenario("report of two years", async (preview) => {
   await printReport(preview, "report-2-years");
 });
 
-defineScenario("report of three entries", async (preview, capture) => {
+defineScenario("report of three entries", async (preview, captureScreen) => {
   const { t } = preview;
   await openSetting(preview, "fixture=new", t("export.title"));
   await preview.press(t("plus.startTrial"));
-  await capture("export-empty");
+  await captureScreen("export-empty");
   for (const time of ["2027-01-13T08:05:00Z", "2027-01-20T08:10:00Z"]) {
     await preview.open("", time);
     await preview.press(t("shot.log"));
@@ -107,21 +107,21 @@ defineScenario("report of three entries", async (preview, capture) => {
   await printReport(preview, "report-3-entries");
 });
 
-defineScenario("backup and restore", async (preview, capture) => {
+defineScenario("backup and restore", async (preview, captureScreen) => {
   const { t } = preview;
   await openSetting(preview, "fixture=plus", t("backup.title"));
-  await capture("backup");
+  await captureScreen("backup");
   const backup = await preview.downloadFile(t("backup.save"));
   await preview.press(t("common.back"));
   await preview.press(t("restore.title"));
-  await capture("restore");
+  await captureScreen("restore");
   await preview.pickFile(
     t("restore.choose"),
     backup.replace('"doseUnit":"mg"', '"doseUnit":"g"'),
   );
-  await capture("restore-invalid");
+  await captureScreen("restore-invalid");
   await preview.pickFile(t("restore.chooseAnother"), backup);
-  await capture("restore-contents");
+  await captureScreen("restore-contents");
   await preview.press(t("restore.restore"));
-  await capture("restore-confirm");
+  await captureScreen("restore-confirm");
 });

@@ -30,7 +30,7 @@ export const OffersPage = () => {
   const [outcome, setOutcome] = useState<
     PurchaseOutcome | RestoreOutcome | null
   >(null);
-  const { run, isRunning } = useAsyncAction();
+  const { runTask, isRunning } = useAsyncAction();
 
   const offers = result && "offers" in result ? result.offers : [];
   const offer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
@@ -45,43 +45,44 @@ export const OffersPage = () => {
   const callStore = (
     call: () => Promise<PurchaseOutcome | RestoreOutcome>,
   ): Promise<void> =>
-    run(async () => {
+    runTask(async () => {
       setOutcome(null);
       setOutcome(await call());
     });
 
   if (outcome === "pending") return <PendingPage />;
 
-  const terms = offer && <OfferTerms offer={offer} />;
-  const links = (
-    <LegalLinks
-      // With an offer, the purchase button shows the busy state.
-      isBusy={isRunning && !offer}
-      onRestore={isStoreUnavailable ? null : () => callStore(restorePurchases)}
-    />
-  );
   const purchaseLabel = t(
     offer?.trialDays ? "plus.startTrial" : "plus.purchase",
   );
 
-  // With large text, only the button stays fixed; the rest would fill the screen.
-  const footer = (
+  const checkout = (
     <>
       <ErrorText message={isError ? t(`plus.outcomes.${outcome}`) : null} />
-      {!isLargeText && terms}
       {offer && (
-        <Button
-          label={isRunning ? t("plus.waiting") : purchaseLabel}
-          isBusy={isRunning}
-          onPress={() => callStore(() => purchasePlus(offer.productId))}
-        />
+        <>
+          <OfferTerms offer={offer} />
+          <Button
+            label={isRunning ? t("plus.waiting") : purchaseLabel}
+            isBusy={isRunning}
+            onPress={() => callStore(() => purchasePlus(offer.productId))}
+          />
+        </>
       )}
-      {!isLargeText && links}
+      <LegalLinks
+        // With an offer, the purchase button shows the busy state.
+        isBusy={isRunning && !offer}
+        onRestore={
+          isStoreUnavailable ? null : () => callStore(restorePurchases)
+        }
+      />
     </>
   );
 
+  // The button always stays with its price and terms. With large text they would fill a fixed
+  // footer, so all of them scroll.
   return (
-    <Page title={t("plus.title")} footer={footer} isModal>
+    <Page title={t("plus.title")} footer={!isLargeText && checkout} isModal>
       <AppText color="secondaryText">{t("plus.alwaysFree")}</AppText>
       <BenefitList />
       <OfferList
@@ -90,8 +91,7 @@ export const OffersPage = () => {
         onSelect={setSelectedPlan}
         onRetry={retry}
       />
-      {isLargeText && terms}
-      {isLargeText && links}
+      {isLargeText && checkout}
     </Page>
   );
 };

@@ -1,6 +1,6 @@
 export class TimeoutError extends Error {}
 
-export const withTimeout = <Result>(
+export const applyTimeout = <Result>(
   promise: Promise<Result>,
   timeoutMs: number,
 ): Promise<Result> =>
